@@ -1,0 +1,13 @@
+export const pictureOrigins = ['screenshot', 'gallery', 'camera'] as const;
+export type PictureOrigin = (typeof pictureOrigins)[number];
+
+/** The app's own scaled copy of a picture. Both paths are relative to the file store. */
+export interface StoredPicture {
+  path: string;
+  thumbPath: string;
+  width: number;
+  height: number;
+  /** When it was taken, if the picture says so. */
+  takenAt: number | null;
+  origin: PictureOrigin;
+}
