@@ -24,6 +24,7 @@ export const palette = {
   n: '#70392f',
   o: '#9c5a38',
   p: '#c4834a',
+  l: '#e3b077',
   // Gold
   x: '#b06e24',
   y: '#eab03a',
@@ -33,11 +34,19 @@ export const palette = {
   r: '#b8304f',
   s: '#ec5f77',
   t: '#ffa3a3',
+  S: '#ffd3cb',
   // Steel and stone
   g: '#353a5c',
   h: '#566090',
   i: '#8f9cc6',
   j: '#ccd6ee',
+  // Grey fur
+  G: '#4b4258',
+  H: '#7d748a',
+  I: '#b0a8b5',
+  // Gamepad plastic, apart from the greys so that it alone can turn to gold
+  Q: '#a6a9cc',
+  P: '#e0e3f5',
   // Blue
   B: '#22346e',
   v: '#3570c4',
