@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.gamesessiondiary';
+const NIGHT = '#1b1226';
+
+const config: ExpoConfig = {
+  name: 'Game Session Diary',
+  slug: 'game-session-diary',
+  scheme: 'gamesessiondiary',
+  version,
+  platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'dark',
+  backgroundColor: NIGHT,
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+    ],
+  },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  web: { bundler: 'metro', output: 'single', themeColor: NIGHT },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-background-task',
+    'expo-font',
+    'expo-image',
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ru'] }],
+    ['expo-media-library', { granularPermissions: ['photo'] }],
+    ['expo-splash-screen', { backgroundColor: NIGHT }],
+    'expo-sqlite',
+  ],
+};
+
+export default config;

@@ -1,0 +1,3 @@
+export { expect } from '@playwright/test';
+export { passTime, setClock } from './clock';
+export { test } from './test';
