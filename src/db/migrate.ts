@@ -1,0 +1,36 @@
+import type { SqlDriver } from './driver';
+import journal from './migrations/0000_journal.sql';
+import { inTransaction } from './transaction';
+
+/** A journal's `user_version` is how many of these it has had. A released one never changes. */
+export const migrations: readonly string[] = [journal];
+
+export class NewerJournalError extends Error {
+  constructor(readonly version: number) {
+    super(`The journal has format ${version}, and this app reads up to ${migrations.length}`);
+  }
+}
+
+export async function formatVersion(driver: SqlDriver): Promise<number> {
+  const [row] = await driver.query('PRAGMA user_version', []);
+  return Number(row?.[0]);
+}
+
+/** Brings a journal up to date. One from a newer app is refused before anything is written. */
+export async function migrate(driver: SqlDriver, scripts = migrations): Promise<void> {
+  const version = await formatVersion(driver);
+  if (version > scripts.length) throw new NewerJournalError(version);
+  for (const [index, script] of scripts.entries()) {
+    if (index < version) continue;
+    // Rebuilding a table drops the old one, which would cascade into its children.
+    await driver.exec('PRAGMA foreign_keys = OFF');
+    await inTransaction(driver, async () => {
+      await driver.exec(script);
+      const broken = await driver.query('PRAGMA foreign_key_check', []);
+      if (broken.length > 0)
+        throw new Error(`Migration ${index} breaks ${broken.length} references`);
+      await driver.exec(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+  await driver.exec('PRAGMA foreign_keys = ON');
+}

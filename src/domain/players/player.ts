@@ -1,0 +1,21 @@
+/** The id of the reserved row that stands for the journal's owner. */
+export const ME = 'me';
+
+export const playerColours = [
+  'amber',
+  'coral',
+  'sky',
+  'lime',
+  'violet',
+  'teal',
+  'pink',
+  'orange',
+  'steel',
+  'cream',
+] as const;
+export type PlayerColour = (typeof playerColours)[number];
+
+/** Colours are handed out in turn, starting after mine. */
+export function nthColour(playersSoFar: number): PlayerColour {
+  return playerColours[playersSoFar % playerColours.length] ?? 'amber';
+}

@@ -1,0 +1,83 @@
+import { FixedOffsetZone, type Zone } from 'luxon';
+import { DAY, MINUTE, type Clock } from '../time/clock';
+import { dayAt, instantAt, type Day, type TimeOfDay } from '../time/days';
+
+export const SHORTEST_MS = MINUTE;
+export const LONGEST_MS = DAY;
+
+/** Placed by the active time before it, so that it moves with the start. */
+export interface Pause {
+  afterMs: number;
+  lengthMs: number;
+}
+
+/** When a session was played. An imported one may lack the start, the length or both. */
+export interface Timing {
+  /** The local date of the start. */
+  day: Day;
+  startedAt: number | null;
+  /** Minutes east of UTC at the start. */
+  utcOffset: number;
+  activeMs: number | null;
+  pauses: Pause[];
+}
+
+export type TimingProblem = 'tooShort' | 'tooLong' | 'inFuture';
+
+export function timingFrom(startedAt: number, activeMs: number | null, zone: Zone): Timing {
+  const utcOffset = zone.offset(startedAt);
+  return { day: dayAt(startedAt, utcOffset), startedAt, utcOffset, activeMs, pauses: [] };
+}
+
+/** Pauses that a shortened session no longer reaches are kept on the form and dropped on saving. */
+export function pausesWithin({ activeMs, pauses }: Timing): Pause[] {
+  return pauses.filter((pause) => pause.afterMs < (activeMs ?? 0));
+}
+
+export function endOf(timing: Timing): number | null {
+  if (timing.startedAt === null || timing.activeMs === null) return null;
+  const paused = pausesWithin(timing).reduce((sum, pause) => sum + pause.lengthMs, 0);
+  return timing.startedAt + timing.activeMs + paused;
+}
+
+/** The device's zone, unless the session was played elsewhere: then its own offset. */
+export function zoneOf({ startedAt, utcOffset }: Timing, here: Zone): Zone {
+  const playedHere = startedAt === null || here.offset(startedAt) === utcOffset;
+  return playedHere ? here : FixedOffsetZone.instance(utcOffset);
+}
+
+export function withStart(timing: Timing, day: Day, time: TimeOfDay | null, here: Zone): Timing {
+  if (time === null) return { ...timing, day, startedAt: null };
+  const zone = zoneOf(timing, here);
+  const moved = timingFrom(instantAt(day, time, zone), timing.activeMs, zone);
+  return { ...moved, pauses: timing.pauses };
+}
+
+/** The start stays. An end before it gives a length of zero, which cannot be saved. */
+export function withEnd(timing: Timing, day: Day, time: TimeOfDay, here: Zone): Timing {
+  if (timing.startedAt === null) return timing;
+  let activeMs = instantAt(day, time, zoneOf(timing, here)) - timing.startedAt;
+  for (const pause of timing.pauses) {
+    if (activeMs > pause.afterMs) activeMs = Math.max(pause.afterMs, activeMs - pause.lengthMs);
+  }
+  return { ...timing, activeMs: Math.max(0, activeMs) };
+}
+
+/**
+ * The limits apply to what was typed. `known` is what the timer measured or the journal already
+ * holds: that can always be saved, unless the timer ran for less than a minute.
+ */
+export function timingProblem(
+  timing: Timing,
+  known: Timing | null,
+  clock: Clock,
+): TimingProblem | null {
+  const { activeMs, startedAt, day } = timing;
+  const sameLength = known !== null && activeMs === known.activeMs;
+  if (activeMs === null ? !sameLength : activeMs < SHORTEST_MS) return 'tooShort';
+  if (!sameLength && (activeMs ?? 0) > LONGEST_MS) return 'tooLong';
+  if (sameLength && startedAt === known.startedAt && day === known.day) return null;
+  const latest = endOf(timing) ?? startedAt ?? instantAt(day, { hour: 0, minute: 0 }, clock.zone());
+  // Pickers work in whole minutes, so "just now" can lie a few seconds ahead.
+  return latest >= clock.now() + MINUTE ? 'inFuture' : null;
+}

@@ -1,0 +1,50 @@
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { games } from '@/db/schema';
+import type { Genre } from '@/domain/games/genres';
+import { fold } from '@/domain/text/fold';
+import type { Page, Reader } from '../journal';
+
+export type Game = typeof games.$inferSelect;
+
+/** What a list needs to show a game and its cover. */
+export const gameLabel = {
+  id: games.id,
+  title: games.title,
+  kind: games.kind,
+  coverPath: games.coverPath,
+};
+export type GameLabel = Pick<Game, keyof typeof gameLabel>;
+
+export type GameChoice = GameLabel & Pick<Game, 'stopNote'> & { lastDay: string | null };
+
+export async function findGame(
+  { db }: Reader,
+  id: string,
+): Promise<(Game & { genres: Genre[] }) | null> {
+  const genres = sql`(select json_group_array(genre) from game_genres where game_id = games.id)`;
+  const game = await db
+    .select({
+      ...getTableColumns(games),
+      genres: genres.mapWith((list: string) => JSON.parse(list) as Genre[]),
+    })
+    .from(games)
+    .where(eq(games.id, id))
+    .get();
+  return game ?? null;
+}
+
+/** Games to pick from, those last played or added first. */
+export function gameChoices({ db }: Reader, search: string, page: Page): Promise<GameChoice[]> {
+  const lastPlayed = sql`(select coalesce(started_at, unixepoch(day) * 1000) from sessions
+    where game_id = games.id order by day desc, started_at desc limit 1)`;
+  // An imported library would otherwise bury the games that are being played.
+  const added = sql`iif(games.import_id is null, games.created_at, 0)`;
+  const lastDay = sql<string | null>`(select max(day) from sessions where game_id = games.id)`;
+  return db
+    .select({ ...gameLabel, stopNote: games.stopNote, lastDay })
+    .from(games)
+    .where(sql`instr(${games.searchKey}, ${fold(search)})`)
+    .orderBy(desc(sql`coalesce(${lastPlayed}, ${added})`), games.searchKey)
+    .limit(page.limit)
+    .offset(page.offset);
+}

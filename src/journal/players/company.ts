@@ -1,0 +1,69 @@
+import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import { games, seats, sessions } from '@/db/schema';
+import { ME } from '@/domain/players/player';
+import { gameLabel, type GameLabel } from '../games/gameChoices';
+import type { Reader } from '../journal';
+
+/** My record with one player. Wins and losses are mine. */
+export interface Company {
+  playerId: string;
+  sessions: number;
+  activeMs: number;
+  wins: number;
+  losses: number;
+  draws: number;
+}
+
+const mine = alias(seats, 'mine');
+
+const opposed = sql`(${sessions.mode} = 'competitive' or (${sessions.mode} = 'teams'
+  and (${mine.team} is null or ${mine.team} is not ${seats.team})))`;
+
+function encounters(iWon: 0 | 1, theyWon: 0 | 1): SQL<number> {
+  return sql<number>`count(*) filter (where ${opposed} and ${mine.winner} = ${iWon} and ${seats.winner} = ${theyWon})`;
+}
+
+/** Hours together and head-to-head with each of these players that I have shared a session with. */
+export function companyWith({ db }: Reader, playerIds: string[]): Promise<Company[]> {
+  return db
+    .select({
+      playerId: sql<string>`${seats.playerId}`,
+      sessions: count(),
+      activeMs: sql<number>`total(${sessions.activeMs})`,
+      wins: encounters(1, 0),
+      losses: encounters(0, 1),
+      draws: encounters(1, 1),
+    })
+    .from(seats)
+    .crossJoin(sessions)
+    .crossJoin(mine)
+    .where(
+      and(
+        inArray(seats.playerId, playerIds),
+        eq(sessions.id, seats.sessionId),
+        eq(sessions.leftOut, false),
+        eq(mine.sessionId, seats.sessionId),
+        eq(mine.playerId, ME),
+      ),
+    )
+    .groupBy(seats.playerId);
+}
+
+export type SharedGame = GameLabel & { sessions: number; activeMs: number };
+
+/** The games that we have played most together. */
+export function sharedGames({ db }: Reader, playerId: string): Promise<SharedGame[]> {
+  const activeMs = sql<number>`total(${sessions.activeMs})`;
+  return db
+    .select({ ...gameLabel, sessions: count(), activeMs })
+    .from(seats)
+    .innerJoin(sessions, eq(sessions.id, seats.sessionId))
+    .innerJoin(games, eq(games.id, sessions.gameId))
+    .where(
+      and(eq(seats.playerId, playerId), eq(sessions.played, true), eq(sessions.leftOut, false)),
+    )
+    .groupBy(games.id)
+    .orderBy(desc(count()), desc(activeMs), games.searchKey)
+    .limit(3);
+}

@@ -1,0 +1,47 @@
+import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { sessions } from '@/db/schema';
+import type { GameKind } from '@/domain/games/game';
+import type { Outcome } from '@/domain/sessions/result';
+import { fold } from '@/domain/text/fold';
+import type { Day } from '@/domain/time/days';
+
+/** Which sessions are meant. The journal's link takes the same names. */
+export interface SessionFilter {
+  search?: string;
+  game?: string;
+  player?: string;
+  from?: Day;
+  to?: Day;
+  kind?: GameKind;
+  outcome?: Outcome;
+}
+
+function ofGames(condition: SQL): SQL {
+  return sql`${sessions.gameId} in (select id from games where ${condition})`;
+}
+
+/** A condition on `sessions` alone. */
+export function matching({
+  search = '',
+  game,
+  player,
+  from,
+  to,
+  kind,
+  outcome,
+}: SessionFilter): SQL | undefined {
+  const words = fold(search);
+  return and(
+    game ? eq(sessions.gameId, game) : undefined,
+    player
+      ? sql`${sessions.id} in (select session_id from seats where player_id = ${player})`
+      : undefined,
+    from ? gte(sessions.day, from) : undefined,
+    to ? lte(sessions.day, to) : undefined,
+    kind ? ofGames(sql`kind = ${kind}`) : undefined,
+    outcome ? and(eq(sessions.outcome, outcome), eq(sessions.played, true)) : undefined,
+    words
+      ? sql`(instr(${sessions.searchKey}, ${words}) or ${ofGames(sql`instr(search_key, ${words})`)})`
+      : undefined,
+  );
+}

@@ -1,0 +1,48 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { expoDriver } from './expoDriver';
+import type { OpenSqlite } from './index';
+
+const LOCK = 'game-session-diary';
+const RETRIES = 20;
+const RETRY_MS = 100;
+
+let tabLock: Promise<void> | undefined;
+
+/** The browser lets one tab at a time open the files. The lock is held until this tab closes. */
+function becomeTheOnlyTab(onElsewhere: () => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const hold = (): Promise<never> => {
+      resolve();
+      return new Promise(() => undefined);
+    };
+    navigator.locks
+      .request(LOCK, { ifAvailable: true }, (lock) => {
+        if (lock) return hold();
+        onElsewhere();
+        return navigator.locks.request(LOCK, hold);
+      })
+      .catch(reject);
+  });
+}
+
+/** A tab that has just closed lets go of its files a moment after its lock. */
+async function openWhenFree(name: string, retries: number): Promise<SQLiteDatabase> {
+  try {
+    return await openDatabaseAsync(name);
+  } catch (error) {
+    if (retries === 0 || !/access handle/i.test(String(error))) throw error;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    return openWhenFree(name, retries - 1);
+  }
+}
+
+export const openSqlite: OpenSqlite = async (name, onElsewhere) => {
+  if (!window.isSecureContext)
+    throw new Error('Browsers keep files only for https and localhost addresses');
+  await (tabLock ??= becomeTheOnlyTab(onElsewhere));
+  // Without this the browser may clear the journal when the disk runs low.
+  void navigator.storage.persist();
+  const driver = expoDriver(await openWhenFree(name, RETRIES));
+  await driver.exec('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
+  return driver;
+};
