@@ -1,0 +1,68 @@
+export const MIN_TURN_SECONDS = 5;
+export const MAX_TURN_SECONDS = 3600;
+
+/** Only instants are kept, so a locked screen or a killed app cannot stop or skew the clock. */
+export type TurnClock =
+  | { state: 'ready' }
+  | { state: 'running'; endsAt: number }
+  | { state: 'paused'; leftMs: number }
+  /** Zero was reached and has been signalled. */
+  | { state: 'over' };
+
+export interface TurnTimer {
+  seconds: number;
+  /** Whose turn it is, as a place at the table. */
+  seat: number;
+  /** Counted from 1. */
+  turn: number;
+  clock: TurnClock;
+}
+
+export function readyTurnTimer(seconds: number, seat = 0): TurnTimer {
+  if (!Number.isInteger(seconds) || seconds < MIN_TURN_SECONDS || seconds > MAX_TURN_SECONDS) {
+    throw new RangeError(`A turn lasts ${MIN_TURN_SECONDS} to ${MAX_TURN_SECONDS} seconds`);
+  }
+  return { seconds, seat, turn: 1, clock: { state: 'ready' } };
+}
+
+export function timeLeftMs({ seconds, clock }: TurnTimer, now: number): number {
+  switch (clock.state) {
+    case 'ready':
+      return seconds * 1000;
+    case 'running':
+      // The upper bound is for a phone clock that was set back mid-turn.
+      return Math.min(seconds * 1000, Math.max(0, clock.endsAt - now));
+    case 'paused':
+      return clock.leftMs;
+    case 'over':
+      return 0;
+  }
+}
+
+/** Rounded up, so that 0 shows only when the time is really up. */
+export function secondsLeft(timer: TurnTimer, now: number): number {
+  return Math.ceil(timeLeftMs(timer, now) / 1000);
+}
+
+/** Starts a ready turn or resumes a paused one. */
+export function runTurn(timer: TurnTimer, now: number): TurnTimer {
+  if (timer.clock.state === 'over') return timer;
+  return { ...timer, clock: { state: 'running', endsAt: now + timeLeftMs(timer, now) } };
+}
+
+export function pauseTurn(timer: TurnTimer, now: number): TurnTimer {
+  const leftMs = timeLeftMs(timer, now);
+  if (timer.clock.state !== 'running' || leftMs === 0) return timer;
+  return { ...timer, clock: { state: 'paused', leftMs } };
+}
+
+export function passTurn(timer: TurnTimer, seats: number, now: number): TurnTimer {
+  const seat = (timer.seat + 1) % Math.max(1, seats);
+  return runTurn({ ...timer, seat, turn: timer.turn + 1, clock: { state: 'ready' } }, now);
+}
+
+/** The timer with its zero marked as signalled, or null when there is nothing to signal. */
+export function reachZero(timer: TurnTimer, now: number): TurnTimer | null {
+  if (timer.clock.state !== 'running' || timer.clock.endsAt > now) return null;
+  return { ...timer, clock: { state: 'over' } };
+}
