@@ -1,7 +1,6 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { exportCommand, offlineEnv } from '../expo';
+import { exportArgs, runExpo } from '../expo';
 import { fingerprint } from './fingerprint';
 
 const ROOT = path.resolve(__dirname, '../..');
@@ -17,15 +16,7 @@ export function buildWeb(): void {
 
   console.error('Building the web app…');
   const staging = path.join(ROOT, '.cache', 'web');
-  const { status, stdout, stderr } = spawnSync(process.execPath, exportCommand(['web'], staging), {
-    cwd: ROOT,
-    env: offlineEnv,
-    encoding: 'utf8',
-  });
-  if (status !== 0) {
-    console.error(`${stdout}${stderr}\nThe web app could not be built.`);
-    process.exit(1);
-  }
+  runExpo(ROOT, exportArgs(['web'], staging));
   writeFileSync(path.join(staging, STAMP), current);
   rmSync(WEB_APP, { recursive: true, force: true });
   renameSync(staging, WEB_APP);
