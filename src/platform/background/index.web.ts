@@ -1,0 +1,4 @@
+/** A closed page runs nothing. It catches up when it is next opened. */
+export function defineBackgroundWork(): void {}
+
+export async function scheduleBackgroundWork(): Promise<void> {}
