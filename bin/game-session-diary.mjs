@@ -1,5 +1,12 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { serve } from '../scripts/web/serve.mjs';
 
-await serve(fileURLToPath(new URL('../dist', import.meta.url)));
+const app = fileURLToPath(new URL('../dist', import.meta.url));
+
+if (!existsSync(app)) {
+  console.error('The app was not built. Install it again with install scripts allowed.');
+  process.exit(1);
+}
+await serve(app);

@@ -3,7 +3,11 @@ import { once } from 'node:events';
 import { expect, test } from './support';
 
 const COMMAND = ['bin/game-session-diary.mjs'];
-const withPort = (port) => ({ env: { ...process.env, PORT: port }, encoding: 'utf8' as const });
+const withPort = (port) => ({
+  env: { ...process.env, PORT: port },
+  encoding: 'utf8' as const,
+  timeout: 60_000,
+});
 
 test('the command serves links and files, and refuses a taken or mistyped port', async ({
   request,
