@@ -1,0 +1,109 @@
+import type { CreatureArt } from '../creatureArt';
+
+/** A long, low loaf of a corgi, all ears and grin, front paws on a gamepad and tail going. */
+export const corgi: CreatureArt = {
+  grid: [
+    '................................',
+    '................................',
+    '................................',
+    '................................',
+    '.mm................mm...........',
+    'mddm..............mcbm..........',
+    'mdddm............mccbm..........',
+    'mdttdm..........mcttbm..........',
+    'mdtttdm........mcttsbm..........',
+    'mdtsttdm......mcttssbm..........',
+    'mdtsstcmmmmmmmmctsrsbm..........',
+    '.mdssccdddwwcccccsrbm...........',
+    '.mdcccccccwwccccccbbm.......mm..',
+    '.mdcccccccwwccccccbbm......mwwm.',
+    '.mdcffccccwwccccffbbm.....mwwfm.',
+    '.mdcckkccwwwwcckkcbbm.....mccfm.',
+    '.mcckwkkcwwwwckwkkcbm....mccbm..',
+    'mdcckkkkwwwwwwkkkkcbbm...mcbm...',
+    'mcccckkcwwwwwwckkccbbmmmmmmm....',
+    'mwcccccwwkkkkwwccccbfmdccccbmm..',
+    'mfwttwwwwwkkwwwwwtsffmcccccccbm.',
+    '.mfwwwwkwwkkwwkwwfffmccccccccfm.',
+    '..mffwwwkksskkwffffmccccccccwffm',
+    '...mmfffffrrfffffmmccccccccwwffm',
+    '...mmmkkkkkkkkkkmccccccbcccwwffm',
+    '..mwwmPPPPPPPPPPkmmcccbcccccfffm',
+    '.mwwwfmgPPPPPPrPmwwmwwbccccbbfm.',
+    '.mwfffmggPQQPvPmwwwfmffbccbbbm..',
+    '..mmmmPgPPPPPPymwfffmmmmwwffm...',
+    '....kQQQQkkkkQQQmmmmeemwwwffm...',
+    '.....kQQk....kQQk.meeemfffffm...',
+    '......kk......kk...mmm.mmmmm....',
+  ],
+  outline: 'm',
+  head: { x: 11, y: 11 },
+  waist: 26,
+  blink: [
+    {
+      x: 4,
+      y: 15,
+      pixels: `
+        .cc.
+        cccc
+        .cc.`,
+    },
+    {
+      x: 14,
+      y: 15,
+      pixels: `
+        .cc.
+        cccc
+        .cc.`,
+    },
+  ],
+  gesture: [
+    {
+      x: 1,
+      y: 24,
+      pixels: `
+        .mww..
+        mw..fm
+        ..ff..
+        _mmmmg
+        .__kP.`,
+    },
+    {
+      x: 25,
+      y: 12,
+      pixels: `
+        ...__..
+        ..____.
+        .___m..
+        ._mmwwm
+        _m.cwfm
+        _mcbbfm
+        ...mmm.`,
+    },
+  ],
+  young: { rows: [5, 7, 9, 11, 13], columns: [10, 12, 24, 26] },
+  // A red bandana and a hero's cape.
+  grown: {
+    over: [
+      {
+        x: 20,
+        y: 17,
+        pixels: `
+          ..qqqq..
+          ..ssssq.
+          ..ssssrq
+          ..ssssrq
+          .ssssrrq
+          rrzrrzq.
+          qqqqqq..`,
+      },
+    ],
+  },
+  // A golden gamepad.
+  master: { inks: { P: 'z', Q: 'y' } },
+  glints: [
+    { x: 5, y: 4 },
+    { x: 28, y: 4 },
+    { x: 23, y: 14 },
+  ],
+};
