@@ -34,7 +34,7 @@ export const cosmetics = {
   tulips: { slot: 'sill', price: 100 },
   strawHat: { slot: 'hat', price: 100 },
   lemonade: { slot: 'bar', price: 100 },
-  acornCap: { slot: 'hat', price: 100 },
+  toadstoolCap: { slot: 'hat', price: 100 },
   pumpkin: { slot: 'sill', price: 100 },
   hornedHelmet: { slot: 'hat', price: 400 },
   lute: { slot: 'wallLeft', price: 400 },
@@ -79,5 +79,5 @@ export const seasonCosmetics: Record<1 | 2 | 3 | 4, readonly CosmeticId[]> = {
   1: ['bobbleHat', 'snowGlobe', 'antlers', 'wreath', 'iceChandelier', 'firTree'],
   2: ['sprout', 'tulips', 'flowerCrown', 'meadowRug', 'cuckooClock', 'cherryTree'],
   3: ['strawHat', 'lemonade', 'shipInBottle', 'watermelonRug', 'pirateHat', 'paperLanterns'],
-  4: ['acornCap', 'pumpkin', 'witchHat', 'applePie', 'harvestMoon', 'cauldron'],
+  4: ['toadstoolCap', 'pumpkin', 'witchHat', 'applePie', 'harvestMoon', 'cauldron'],
 };
