@@ -22,6 +22,8 @@ function overDrizzle(query: SqlDriver['query']): Db {
       // For `get`, drizzle wants the row itself, and undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // The casing is read only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
