@@ -1,0 +1,35 @@
+import type { SpeciesId } from '../creatures/speciesIds';
+import { dayParts, type Day } from '../time/days';
+import { cosmetics, seasonCosmetics, type CosmeticId, type Slot } from './cosmetics';
+
+export type RoomSlot = Exclude<Slot, 'hat'>;
+
+/** Where a cosmetic is on show: its place in the room, or the creature that wears it. */
+export type Spot = RoomSlot | SpeciesId;
+
+type Quarter = keyof typeof seasonCosmetics;
+
+const QUARTERS = [1, 2, 3, 4] as const;
+const LEVELS_APART = 5;
+
+export interface SeasonReward {
+  quarter: Quarter;
+  level: number;
+}
+
+export function seasonRewardOf(id: CosmeticId): SeasonReward | null {
+  const quarter = QUARTERS.find((it) => seasonCosmetics[it].includes(id));
+  if (!quarter) return null;
+  return { quarter, level: (seasonCosmetics[quarter].indexOf(id) + 1) * LEVELS_APART };
+}
+
+/** While its own season runs, a reward can only be earned. */
+export function isForSale(id: CosmeticId, day: Day): boolean {
+  return seasonRewardOf(id)?.quarter !== Math.ceil(dayParts(day).month / 3);
+}
+
+/** A hat goes on `wearer`. Anything else has one place of its own. */
+export function spotFor(id: CosmeticId, wearer: SpeciesId): Spot {
+  const { slot } = cosmetics[id];
+  return slot === 'hat' ? wearer : slot;
+}
