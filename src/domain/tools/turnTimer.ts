@@ -1,3 +1,5 @@
+import { SECOND } from '../time/clock';
+
 export const MIN_TURN_SECONDS = 5;
 export const MAX_TURN_SECONDS = 3600;
 
@@ -28,10 +30,10 @@ export function readyTurnTimer(seconds: number, seat = 0): TurnTimer {
 export function timeLeftMs({ seconds, clock }: TurnTimer, now: number): number {
   switch (clock.state) {
     case 'ready':
-      return seconds * 1000;
+      return seconds * SECOND;
     case 'running':
       // The upper bound is for a phone clock that was set back mid-turn.
-      return Math.min(seconds * 1000, Math.max(0, clock.endsAt - now));
+      return Math.min(seconds * SECOND, Math.max(0, clock.endsAt - now));
     case 'paused':
       return clock.leftMs;
     case 'over':
@@ -41,7 +43,7 @@ export function timeLeftMs({ seconds, clock }: TurnTimer, now: number): number {
 
 /** Rounded up, so that 0 shows only when the time is really up. */
 export function secondsLeft(timer: TurnTimer, now: number): number {
-  return Math.ceil(timeLeftMs(timer, now) / 1000);
+  return Math.ceil(timeLeftMs(timer, now) / SECOND);
 }
 
 /** Starts a ready turn or resumes a paused one. */

@@ -1,12 +1,12 @@
+import { LONGEST_MS, SHORTEST_MS } from '../sessions/timing';
+import { MINUTE, SECOND } from '../time/clock';
 import type { Span, UsageEvent } from './events';
 import { visitsOf } from './visits';
 
 /** A reply to a message or a purchase dialog does not end a stretch. */
-const JOINED_GAP_MS = 2 * 60_000;
-const SHORTEST_MS = 60_000;
-const LONGEST_MS = 24 * 3_600_000;
+const JOINED_GAP_MS = 2 * MINUTE;
 /** Starting or stopping a timer by hand brushes a stretch for a few seconds without covering it. */
-const BRUSH_MS = 30_000;
+const BRUSH_MS = 30 * SECOND;
 
 /** The latest stretch already stored for an app. Only one still waiting in the inbox may grow. */
 export interface LatestStretch extends Span {
