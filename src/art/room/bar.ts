@@ -75,7 +75,8 @@ export function drawBar(canvas: Canvas, { middle, core, wallTop, floorTop }: Roo
   drawCounter(canvas, left, width, floorTop);
   canvas.stand(keg, left + width - 10, floorTop - 8);
   canvas.stand(mug, left + width - 23, floorTop - 8);
-  if (width > 60) canvas.stand(stool, left + width - 12, floorTop + 20);
+  canvas.layer();
+  for (let x = left + width - 11; x > left + 26; x -= 17) canvas.stand(stool, x, floorTop + 18);
   canvas.layer();
 }
 

@@ -1,7 +1,7 @@
 import { scatter, type Canvas, type Point } from './canvas';
 import { washes } from './inks';
 import type { Furniture, RoomLayout } from './layout';
-import { barrel, boardGame, candle, cards, crate, dice, mug, sack, stool } from './props';
+import { arcade, barrel, boardGame, candle, cards, crate, dice, mug, sack, stool } from './props';
 
 const COURSE = 11;
 
@@ -25,6 +25,42 @@ export function drawFloor(canvas: Canvas, { width, height, floorTop, middle }: R
     if (wear === 0) canvas.stamp(['..O', '.O.', 'OO.'], x + length - 7, y + 7);
     if (wear === 1) canvas.rect('S', x + 5, y + 5, 3, 1);
   }
+  canvas.layer();
+}
+
+/** A faded carpet under each table, dull enough for a resident to stand on its edge. */
+export function drawCarpets(canvas: Canvas, { furniture }: RoomLayout): void {
+  for (const { x, y, kind } of furniture) {
+    if (kind === 'boardTable') {
+      canvas.rect('#2b4556', x - 36, y - 20, 72, 27);
+      canvas.rect('#5d7078', x - 34, y - 18, 68, 23);
+      canvas.rect('#335463', x - 33, y - 17, 66, 21);
+      for (let across = -31; across < 31; across += 4)
+        canvas.rect('#7d7f74', x + across, y + 1, 2, 1);
+    }
+    if (kind === 'cardTable') {
+      ['#4a2446', '#7a4a58', '#5c2c50', '#6e3c58', '#542a4c'].forEach((ink, ring) => {
+        canvas.oval(ink, x, y - 7, 35 - ring * 2, 16 - ring);
+        canvas.layer();
+      });
+    }
+  }
+  canvas.layer();
+}
+
+/** The tops of the side and front walls, which close the floor in. */
+export function drawOuterWalls(canvas: Canvas, { width, height, floorTop }: RoomLayout): void {
+  const depth = height - floorTop;
+  for (const [ink, size] of [
+    [washes.shadow, 5],
+    ['A', 3],
+    ['D', 2],
+  ] as const) {
+    canvas.rect(ink, 0, floorTop, size, depth);
+    canvas.rect(ink, width - size, floorTop, size, depth);
+    canvas.rect(ink, 0, height - size - 3, width, size + 3);
+  }
+  canvas.rect('F', 2, height - 5, width - 4, 1);
   canvas.layer();
 }
 
@@ -72,7 +108,12 @@ function drawStores(canvas: Canvas, { x, y }: Point): void {
   canvas.stand(candle, x - 8, y - 20);
 }
 
+function drawArcade(canvas: Canvas, { x, y }: Point): void {
+  canvas.stand(arcade, x, y - 2);
+}
+
 const pieces: Record<Furniture, { draw: typeof drawStores; shadow: number }> = {
+  arcade: { draw: drawArcade, shadow: 13 },
   boardTable: { draw: drawBoardTable, shadow: 35 },
   cardTable: { draw: drawCardTable, shadow: 30 },
   stores: { draw: drawStores, shadow: 19 },

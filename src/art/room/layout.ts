@@ -12,12 +12,13 @@ const MAX_CORE_WIDTH = 224;
 const SPOT_WIDTH = 37;
 const SPOT_DEPTH = 33;
 
-export type Furniture = 'boardTable' | 'cardTable' | 'stores';
+export type Furniture = 'boardTable' | 'cardTable' | 'arcade' | 'stores';
 
 const footprints: Record<Furniture, { width: number; height: number }> = {
   boardTable: { width: 68, height: 30 },
   cardTable: { width: 58, height: 30 },
-  stores: { width: 36, height: 28 },
+  arcade: { width: 26, height: 32 },
+  stores: { width: 34, height: 28 },
 };
 
 /** Everything is in art pixels. A `Point` is where something stands: the middle of its foot. */
@@ -63,8 +64,10 @@ export const BODY = { width: 28, height: 26 } as const;
 export function layOutRoom(needs: RoomNeeds): RoomLayout {
   const wall = layOutWall(Math.max(needs.width, MIN_ROOM_WIDTH), needs.headroom);
   const { width, middle, floorTop } = wall;
+  const spots: Point[] = [-33, 33].map((across) => ({ x: middle + across, y: floorTop + 80 }));
   const taken: Box[] = [
-    { x: middle - 40, y: floorTop, width: 80, height: 38 },
+    ...spots.map((spot) => boxAt(spot, BODY)),
+    { x: wall.core.left, y: floorTop, width: wall.core.right - wall.core.left, height: 38 },
     ...wall.seats.map((seat) => boxAt(seat, { width: 32, height: 32 })),
     wall.places.floorLeft,
     wall.places.floorRight,
@@ -75,15 +78,16 @@ export function layOutRoom(needs: RoomNeeds): RoomLayout {
     box.x >= 0 && box.x + box.width <= width && !taken.some((other) => overlaps(box, other));
 
   const furniture: RoomLayout['furniture'] = [];
-  const spots: Point[] = [];
   const lastVisible = needs.height - needs.legroom;
-  let bottom = floorTop;
+
   for (let row = 0; ; row++) {
     const y = floorTop + 42 + row * SPOT_DEPTH;
-    if (y > lastVisible + 8 && spots.length >= needs.residents) break;
+    if (y > lastVisible && spots.length >= needs.residents) break;
     for (const { kind, column } of furnitureOfRow(row, columns)) {
       const foot = { x: columnX(column), y };
       const box = boxAt(foot, footprints[kind]);
+      // Below the screen's edge, the floor ends with the last resident.
+      if (y > lastVisible && spots.length + columns >= needs.residents) continue;
       if (!isFree(box)) continue;
       furniture.push({ ...foot, kind });
       taken.push(box);
@@ -95,12 +99,11 @@ export function layOutRoom(needs: RoomNeeds): RoomLayout {
       };
       if (isFree(boxAt(spot, BODY))) spots.push(spot);
     }
-    bottom = y;
   }
   const fromFire = ({ x, y }: Point): number => Math.hypot(x - middle, (y - floorTop) * 1.6);
   spots.sort((a, b) => fromFire(a) - fromFire(b));
   const lowest = Math.max(floorTop + 70, ...spots.slice(0, needs.residents).map((spot) => spot.y));
-  const height = Math.max(needs.height, Math.min(lowest, bottom + 3) + needs.legroom + 4);
+  const height = Math.max(needs.height, lowest + needs.legroom + 4);
   return { ...wall, height, furniture, spots };
 }
 
@@ -110,8 +113,8 @@ function furnitureOfRow(row: number, columns: number): { kind: Furniture; column
   const wide = columns >= 8;
   if (wide && row === 1) {
     return [
-      { kind: 'boardTable', column: 1.5 },
-      { kind: 'cardTable', column: last - 1.5 },
+      { kind: 'boardTable', column: 1 },
+      { kind: 'cardTable', column: last - 1 },
     ];
   }
   if (row < 2 || (wide && row < 3)) return [];
@@ -120,8 +123,10 @@ function furnitureOfRow(row: number, columns: number): { kind: Furniture; column
       return [{ kind: 'boardTable', column: wide ? last - 2.5 : 0.5 }];
     case 2:
       return [{ kind: 'cardTable', column: wide ? 2.5 : last - 0.5 }];
+    case 3:
+      return [{ kind: 'arcade', column: 0 }];
     case 4:
-      return [{ kind: 'stores', column: 0 }];
+      return [{ kind: 'stores', column: last }];
     default:
       return [];
   }

@@ -1,6 +1,6 @@
 import { drawBar, drawClutter, lanternAt } from './bar';
 import { Canvas, ovalRows, type Drawing } from './canvas';
-import { drawFloor, drawFurniture } from './floor';
+import { drawCarpets, drawFloor, drawFurniture, drawOuterWalls } from './floor';
 import { drawFurnishings, type Decor } from './furnishings';
 import { drawHearth } from './hearth';
 import { washes } from './inks';
@@ -28,7 +28,7 @@ function drawDusk(canvas: Canvas, layout: RoomLayout, radiusX: number, radiusY: 
 
 /** Pools of light on the bare floor, under whatever stands on it. */
 function lightFloor(canvas: Canvas, { middle, floorTop, furniture }: RoomLayout): void {
-  for (const radius of [104, 80, 60, 42]) {
+  for (const radius of [128, 102, 80, 60, 42]) {
     canvas.oval(washes.firelight, middle, floorTop + 10, radius, Math.round(radius * 0.78));
     canvas.layer();
   }
@@ -66,7 +66,9 @@ function lightWalls(canvas: Canvas, layout: RoomLayout): void {
 export function drawRoom(layout: RoomLayout, decor: Decor): Drawing {
   const canvas = new Canvas();
   drawFloor(canvas, layout);
+  drawCarpets(canvas, layout);
   lightFloor(canvas, layout);
+  drawOuterWalls(canvas, layout);
   drawWalls(canvas, layout);
   drawHearth(canvas, layout);
   drawBar(canvas, layout);

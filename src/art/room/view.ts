@@ -94,7 +94,7 @@ function drawLand(canvas: Canvas, far: string, near: string, isDay: boolean): vo
 function drawFalling(canvas: Canvas, { sky, isDay }: Outlook, frame: number, mist: string): void {
   for (let index = 0; index < 14; index++) {
     const x = (index * 7 + 2) % GLASS.width;
-    const start = scatter(index, 3, GLASS.height);
+    const start = index * 12 + scatter(index, 3, 4);
     if (sky === 'snow') {
       const size = index % 3 ? 1 : 2;
       canvas.rect('w', x + (((frame >> 1) + index) % 2), (start + frame * 2) % 32, size, size);

@@ -143,6 +143,19 @@ function drawDoor(canvas: Canvas, { door: { x, y } }: RoomLayout): void {
   canvas.layer();
 }
 
+/** Swags of pennants along the top beam. */
+function drawBunting(canvas: Canvas, { width, wallTop, middle }: RoomLayout): void {
+  for (let x = (middle % 36) - 36, flag = 0; x < width; x += 6, flag++) {
+    const y = wallTop - 7 + ([0, 1, 2, 2, 1, 0][flag % 6] ?? 0);
+    const ink = 'ZxT'.charAt(flag % 3);
+    canvas.rect('E', x, y, 6, 1);
+    canvas.rect(ink, x, y + 1, 5, 2);
+    canvas.rect(ink, x + 1, y + 3, 3, 2);
+    canvas.rect(ink, x + 2, y + 5, 1, 1);
+  }
+  canvas.layer();
+}
+
 export function drawWalls(canvas: Canvas, layout: RoomLayout): void {
   const { width, wallTop, floorTop } = layout;
   drawRoof(canvas, layout);
@@ -155,4 +168,5 @@ export function drawWalls(canvas: Canvas, layout: RoomLayout): void {
   drawPosts(canvas, layout);
   for (const glass of layout.windows) drawWindowFrame(canvas, glass);
   drawDoor(canvas, layout);
+  drawBunting(canvas, layout);
 }

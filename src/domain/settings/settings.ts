@@ -3,6 +3,7 @@ export type Language = (typeof languages)[number];
 
 export interface Town {
   name: string;
+  russianName?: string;
   latitude: number;
   longitude: number;
 }
