@@ -10,7 +10,7 @@ export const GLASS = { width: 32, height: 32 } as const;
 /** The door, the hearth and the bar spread out to this width. A wider room gains bays instead. */
 const MAX_CORE_WIDTH = 224;
 const SPOT_WIDTH = 37;
-const SPOT_DEPTH = 33;
+const SPOT_DEPTH = 35;
 
 export type Furniture = 'boardTable' | 'cardTable' | 'arcade' | 'stores';
 
@@ -35,7 +35,7 @@ export interface RoomLayout {
   seats: [Point, Point, Point];
   places: Record<Place, Box>;
   furniture: (Point & { kind: Furniture })[];
-  /** Where residents without a seat stand, nearest to the fire first. */
+  /** Where residents without a seat stand, in the order in which they are taken. */
   spots: Point[];
 }
 
@@ -78,32 +78,37 @@ export function layOutRoom(needs: RoomNeeds): RoomLayout {
     box.x >= 0 && box.x + box.width <= width && !taken.some((other) => overlaps(box, other));
 
   const furniture: RoomLayout['furniture'] = [];
+  const gaps = new Set<Point>();
   const lastVisible = needs.height - needs.legroom;
 
   for (let row = 0; ; row++) {
-    const y = floorTop + 42 + row * SPOT_DEPTH;
-    if (y > lastVisible && spots.length >= needs.residents) break;
+    const y = floorTop + 44 + row * SPOT_DEPTH;
+    // Furniture may peep out from the legroom, where a resident could not be tapped.
+    if (y > lastVisible + 14 && spots.length >= needs.residents) break;
     for (const { kind, column } of furnitureOfRow(row, columns)) {
       const foot = { x: columnX(column), y };
       const box = boxAt(foot, footprints[kind]);
-      // Below the screen's edge, the floor ends with the last resident.
-      if (y > lastVisible && spots.length + columns >= needs.residents) continue;
+      if (y > lastVisible + 14 && spots.length + columns >= needs.residents) continue;
       if (!isFree(box)) continue;
       furniture.push({ ...foot, kind });
       taken.push(box);
     }
     for (let column = 0; column < columns; column++) {
       const spot = {
-        x: columnX(column) + scatter(row, column, 7) - 3,
+        x: Math.max(18, Math.min(width - 18, columnX(column) + scatter(row, column, 7) - 3)),
         y: y + scatter(column, row, 7) - 3,
       };
-      if (isFree(boxAt(spot, BODY))) spots.push(spot);
+      if (!isFree(boxAt(spot, BODY))) continue;
+      spots.push(spot);
+      if ((row + column) % 2) gaps.add(spot);
     }
   }
   const fromFire = ({ x, y }: Point): number => Math.hypot(x - middle, (y - floorTop) * 1.6);
-  spots.sort((a, b) => fromFire(a) - fromFire(b));
-  const lowest = Math.max(floorTop + 70, ...spots.slice(0, needs.residents).map((spot) => spot.y));
-  const height = Math.max(needs.height, lowest + needs.legroom + 4);
+  // Every other spot stays free until the screen is full, so that a few residents do not queue up.
+  const turn = (spot: Point): number => (spot.y > lastVisible ? spot.y : Number(gaps.has(spot)));
+  spots.sort((a, b) => turn(a) - turn(b) || fromFire(a) - fromFire(b));
+  const lowest = Math.max(floorTop + 80, ...spots.slice(0, needs.residents).map((spot) => spot.y));
+  const height = Math.max(needs.height, lowest + needs.legroom);
   return { ...wall, height, furniture, spots };
 }
 

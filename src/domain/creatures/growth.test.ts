@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { gameKinds } from '../games/game';
 import { genres } from '../games/genres';
 import { BASE_STAT, growthOf, stageOf, statNames } from './growth';
