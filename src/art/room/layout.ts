@@ -178,7 +178,7 @@ function layOutWall(
     places: {
       wallLeft: at('wallLeft', middle, wallTop + 36),
       wallRight: at('wallRight', core.right - 16 - (slack >> 2), wallTop + 43),
-      ceiling: at('ceiling', middle + 39 + (slack >> 2), wallTop + 20),
+      ceiling: at('ceiling', middle + 39 + (slack >> 2), wallTop + 19),
       mantel: at('mantel', middle + 15, wallTop + 57),
       bar: at('bar', middle + HEARTH_HALF + 14, floorTop - 9),
       sill: at('sill', windowX + 12, wallTop + 44),
