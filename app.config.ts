@@ -12,9 +12,15 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios', 'web'],
   userInterfaceStyle: 'dark',
   backgroundColor: NIGHT,
+  icon: './assets/icon.png',
   android: {
     package: APP_ID,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+    },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
@@ -30,8 +36,19 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
     ['expo-media-library', { granularPermissions: ['photo'] }],
-    ['expo-splash-screen', { backgroundColor: NIGHT }],
+    [
+      'expo-splash-screen',
+      { backgroundColor: NIGHT, image: './assets/splash.png', imageWidth: 192 },
+    ],
     'expo-sqlite',
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [{ name: 'notification_icon', path: './assets/notification.png', type: 'small' }],
+        },
+      },
+    ],
   ],
 };
 
