@@ -31,9 +31,9 @@ export const axolotl: CreatureArt = {
     '..........kQPgQQQQyQQqqttts88q..',
     '..........kQQQkkkkQQQktts888q...',
     '..........qkkksssskkkq8888qq....',
-    '..........qssqqqqqqssqqqqq......',
+    '..........qttsqqqqstsqqqqq......',
+    '..........qssq....qssq..........',
     '...........qq......qq...........',
-    '................................',
     '................................',
   ],
   outline: 'q',
@@ -100,7 +100,7 @@ export const axolotl: CreatureArt = {
         .....qqq..`,
     },
   ],
-  young: { rows: [5, 8, 10, 18, 22], columns: [3, 12, 19, 28] },
+  young: { rows: [5, 8, 10, 22, 29], columns: [3, 14, 17, 28] },
   // Longer gills and bubbles.
   grown: {
     behind: [

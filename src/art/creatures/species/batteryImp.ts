@@ -14,15 +14,15 @@ export const batteryImp: CreatureArt = {
     '........kwwwwwwwwjjjik..........',
     '.......kttttttttsssssrk.........',
     '.......kttsssssssssssrk.........',
-    '.......ktkksssssssskkrk.........',
-    '.......ktkzkksssskkzkrk.........',
-    '....kk.ktkzzksssskzzkrk.kk......',
-    '...k88kktskksssssskkrrkk88k.....',
-    '..k8778ktsssssssssssrrk8778k....',
-    '.k87777ktsssksssskssrrk77778k...',
-    '.k87777ktsssskwkksssrrk77778k...',
-    '.k7k77kktsssssssssssrrkk77k7k...',
-    '..k.kk.krrkkkkkkkkkkrrk.kk.k....',
+    '.k.....ktskksssssskksrk.....k...',
+    'k8kk...ktkwkksssskkwkrk...kk8k..',
+    'k888kk.ktkkzksssskzkkrk.kk888k..',
+    'k87888kktskksssssskkrrkk88878k..',
+    'k878778ktsttssssssttrrk877878k..',
+    'k878777ktsssksssskssrrk777878k..',
+    'k8k77k7ktsssskkkksssrrk7k77k8k..',
+    '.k.k7kkktsssswsswsssrrkkk7k.k...',
+    '....k..krrkkkkkkkkkkrrk..k......',
     '.......ktsk44k44kggkrrk....k.k..',
     '.......kssk33k33kggkrrk...kzkzk.',
     '.......kssk22k22kggkrrk...kjjik.',
@@ -38,56 +38,58 @@ export const batteryImp: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 14, y: 7 },
-  waist: 20,
+  waist: 29,
   blink: [
     {
       x: 9,
       y: 11,
       pixels: `
-        ss..
+        .ss.
         ssss
-        .kk.
         .ss.`,
     },
     {
       x: 17,
       y: 11,
       pixels: `
-        ..ss
+        .ss.
         sssr
-        .kk.
         .ss.`,
     },
   ],
   gesture: [
     {
-      x: 1,
-      y: 12,
+      x: 0,
+      y: 10,
       pixels: `
-        ...kk.
-        ..k88k
-        .k8778
-        k87..7
-        ......
-        .7k..k
-        _k_kk_
-        ._.__.`,
+        .k.....
+        k8kk...
+        ..88kk.
+        ..7.88k
+        ....778
+        ......7
+        ..k7.k.
+        _k_k..k
+        ._._k__
+        ...._..`,
     },
     {
       x: 23,
-      y: 12,
+      y: 10,
       pixels: `
-        .kk...
-        k88k..
-        8778k.
-        7..78k
-        ......
-        k..k7.
-        _kk_k_
-        .__._.`,
+        .....k.
+        ...kk8k
+        .kk88..
+        k88.7..
+        877....
+        7......
+        .k.7k..
+        k..k_k_
+        __k_._.
+        .._....`,
     },
   ],
-  young: { rows: [6, 10, 15, 22, 29], columns: [3, 5, 24, 26] },
+  young: { rows: [10, 18, 21, 24, 28], columns: [3, 6, 23, 25] },
   // Great horns and wider wings.
   grown: {
     behind: [
@@ -106,12 +108,9 @@ export const batteryImp: CreatureArt = {
           k8k......
           k88k.....
           k878k....
-          k8778k...
-          k87778k..
-          k877..7..
-          k87......
-          k8.......
-          k........`,
+          k.778k...
+          ....78k..
+          ......7..`,
       },
       {
         x: 21,
@@ -128,12 +127,9 @@ export const batteryImp: CreatureArt = {
           ......k8k
           .....k88k
           ....k878k
-          ...k8778k
-          ..k87778k
-          ..7..778k
-          ......78k
-          .......8k
-          ........k`,
+          ...k877.k
+          ..k87....
+          ..7......`,
       },
     ],
   },

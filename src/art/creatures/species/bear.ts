@@ -3,97 +3,96 @@ import type { CreatureArt } from '../creatureArt';
 /** A huge brown bear sitting with its soles out, hunched over a tiny gamepad. */
 export const bear: CreatureArt = {
   grid: [
-    '................................',
-    '.......mmm............mmm.......',
-    '......mpppm..........moonm......',
-    '.....mpppppmmmmmmmmmmoooonm.....',
-    '.....mpfloompppppppnmoollnm.....',
-    '.....mpllooppppoooooooolpnm.....',
-    '......mpoooopoooooooooonnm......',
-    '.......mpoooooooooooooonm.......',
+    '......mmm..............mmm......',
+    '.....mpppm............moonm.....',
+    '....mpppppm..........moooonm....',
+    '....mpfloopmmmmmmmmmmooollnm....',
+    '....mplloooppppppppooooolpnm....',
+    '.....mpoooooppooooooooonnnm.....',
     '......mpooooooooooooooonnm......',
-    '......mppowkkoooooowkkonnm......',
-    '......mpookkkooooookkkoonm......',
-    '.....mpoookkkffffffkkkoonnm.....',
-    '.....mooooooffkkkkffoooonnm.....',
-    '.....moottooffffffffoottnnm.....',
-    '.....mnooooofmfmmfmfooonnnm.....',
-    '.....mmnoooofffmmfffoonnnmm.....',
-    '....mppmnnoooffssffonnnnmonm....',
-    '...mpppommnnnnnnnnnnnnmmoonnm...',
-    '...mppoooommmmmmmmmmmmooooonm...',
-    '..mppoppooookkkkkkkkooooooonnm..',
-    '..mppmppooomPPPPPPPPkoooooonnm..',
-    '..mpoomoooomPgPPPPrPmoooonmnnm..',
-    '..mpooommmmPgggPPvP2mooonmnnnm..',
-    '...mmmmoookQPgQQQQyQQmmmmmmmm...',
-    '..mpppnmookQQQkkkkQQQkoompppnm..',
-    '.mplolonmolkkkllllkkklompololnm.',
-    '.mpoooonmollllllllllllompoooonm.',
-    '.mpolllonmollllllllllompolllonm.',
-    '.moolllonmoolllllllloomnolllonm.',
-    '.mnolllnmnnnnnnnnnnnnnnmnlllonm.',
-    '..mnnnnmmmmmmmmmmmmmmmmmmnnnnm..',
-    '...mmmm..................mmmm...',
+    '......mpooooooooooooooonnm......',
+    '......mpookkooooooookkonnm......',
+    '......mpokwkkooooookwkkonm......',
+    '.....mpookkkkooooookkkkonnm.....',
+    '.....mooookkooooooookkoonnm.....',
+    '.....moooooooffffffooooonnm.....',
+    '.....moottoofffkkfffoottnnm.....',
+    '.....mnooooofffkkfffooonnnm.....',
+    '......mnoooofmffffmfoonnnm......',
+    '......mmnnooffmmmmfonnnnmm......',
+    '.....mppmmnnnnffffnnnnmmonm.....',
+    '....mpppoommmmmmmmmmmmooonnm....',
+    '....mppooooolllllllloooooonm....',
+    '...mppommmolkkkkkkkklooooonnm...',
+    '...mppmppomkPPPPPPPPklmmmonnm...',
+    '...mpompooomPgPPPPrPPmooomnnm...',
+    '...mpoomooomgggPPvP2mooonmnnm...',
+    '..mmmmoommmQPgQQQQyQmoonmommmm..',
+    '.mpppnmoookQQQkkkkQQQmmmompppnm.',
+    'mplolonmoolkkkllllkkkloompololnm',
+    'mpoooonmooollllllllllooompoooonm',
+    'moolllonmooollllllllooompolllonm',
+    'mnolllonmnnnnnnnnnnnnnnmnolllonm',
+    '.mnnnnnmmmmmmmmmmmmmmmmmmnnnnnm.',
+    '..mmmmm..................mmmmm..',
   ],
   outline: 'm',
   head: { x: 15, y: 4 },
-  waist: 27,
+  waist: 19,
   blink: [
     {
-      x: 10,
-      y: 9,
+      x: 9,
+      y: 8,
       pixels: `
-        ooo
-        ooo`,
+        .oo.
+        oooo
+        .oo.`,
     },
     {
       x: 19,
-      y: 9,
+      y: 8,
       pixels: `
-        ooo
-        ooo`,
+        .oo.
+        oooo
+        .oo.`,
     },
   ],
   gesture: [
     {
-      x: 5,
-      y: 18,
+      x: 6,
+      y: 19,
       pixels: `
-        .pp....
-        m.....m
-        omo....
-        .ommmmP
-        ..oook.`,
+        .mmm..
+        mppom.
+        ..o.om
+        om....
+        .ommmP
+        ..ook.`,
     },
   ],
-  young: { rows: [5, 8, 12, 14, 20], columns: [4, 14, 17, 27] },
-  // A blue scarf and a pot of honey.
+  young: { rows: [5, 7, 18, 27], columns: [4, 7, 24, 27] },
+  // A blue scarf, and a bee that follows it about.
   grown: {
-    behind: [
-      {
-        x: 27,
-        y: 11,
-        pixels: `
-          mmm..
-          zzym.
-          yzpom
-          ppoom
-          pooom
-          .oom.
-          ..m..`,
-      },
-    ],
     over: [
       {
         x: 7,
-        y: 16,
+        y: 17,
         pixels: `
-          .kkkkk......kkkkk.
-          kuuvvvkkkkkkvvvvBk
-          .kkuuuvvvvvvvvBvvk
+          .kkkkkkkkkkkkkkkk.
+          kuuuvvvvvvvvvvvvBk
+          .kkuuvvvvvvvvBvvBk
           ...kk........kvvBk
           ..............kkk.`,
+      },
+      {
+        x: 26,
+        y: 7,
+        pixels: `
+          ..kk.
+          .kUUk
+          kzkzk
+          kykyk
+          .k.k.`,
       },
     ],
   },
@@ -101,6 +100,7 @@ export const bear: CreatureArt = {
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
     { x: 2, y: 6 },
-    { x: 29, y: 4 },
+    { x: 29, y: 15 },
+    { x: 3, y: 16 },
   ],
 };

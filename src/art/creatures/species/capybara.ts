@@ -5,53 +5,54 @@ export const capybara: CreatureArt = {
   grid: [
     '................................',
     '................................',
-    '................................',
-    '................................',
-    '..............mm..mm............',
-    '.............mpnmmpnm...........',
-    '.........mmmmmpnompnm...........',
-    '.....mmmmllllllpplpom...........',
-    '...mmlllllllllppppppom..........',
-    '..mpppplllppppppppppom..........',
-    '.mppppooppppkkkkpppppom.........',
-    '.mpkoooopppppwkkpppppom.........',
-    '.mpkoooopppppkkppppppomm........',
-    '.mpooooopppppppppppppppomm......',
-    '.mpooooopppppttppppppppppomm....',
-    '.mnnnnoopppppppppppppppppppom...',
-    '..mnoonnppppppppppppppppppppom..',
-    '...mnnnoppppppppppppppppppppoom.',
-    '....mkkkkkkkkpmmmmppppppppppoom.',
-    '....kPPPPPPPPmopppmpppppppppoom.',
-    '...kPPgPPPPrPmoooompppppppppoom.',
-    '...kPgggPPvP2Pmmmmmmmmmmmmmmmmm.',
-    '...kQPgQQQQyQQkUUuuuuUUUuuuuUUum',
-    '...kQQQkkkkQQQkllllllllllllppppm',
-    '....kkkolppkkkpolppolppoppoopnm.',
-    '....miijjjiiiiiiiiiiiiiihhhhhhm.',
-    '....mlpolppolppolppolppoppoopnm.',
-    '....mlpolppolppolppolppoppoopnm.',
-    '.....mijjjiiiiiiiiiiiiiihhhhhm..',
-    '.....mpolppolppolppolppoppoonm..',
-    '.....monooonooonooonooonoonnnm..',
-    '......mmmmmmmmmmmmmmmmmmmmmmm...',
+    '................m...............',
+    '...............mom..mm..........',
+    '..............monommoom.........',
+    '.........mmmmmmooomonnom........',
+    '.....mmmmlllllllllloonom........',
+    '...mmlllllllpppppppppom.........',
+    '..mooolppppppnnnnpppppom........',
+    '.moooooppppppkkkkppppoom........',
+    '.momoooppppppkwkkppppoom........',
+    '.momooopppppppkkpppppoom........',
+    '.moooooppppppppppppppoom........',
+    '.moooooppppppppttppppoom........',
+    '.mooomoopmppppppppppppom........',
+    '..moommmmpppppppppppppom........',
+    '...moooooooopppppppppppomm......',
+    '....mmmmmmmmoooooopppppppom.....',
+    '.....kkkkkkkkpppppppppppppom....',
+    '....kPPPPPPPPkmmmmppppppppoom...',
+    '...kPPgPPPPrPmopppmpppppppoom...',
+    '...kPgggPPvP2moooompppppppoom...',
+    '...kQPgQQQQyQQmmmmmmmmmmmmmmmmm.',
+    '...kQQQkkkkQQQkUuuuuUUuuuuUUUuum',
+    '....kkk.mllkkklllllllllllllppppm',
+    '.........mlppolppolppolpponoonnm',
+    '.........mjjiiiiiiiiiiiihhhhhhm.',
+    '.........mlppolppolppolpponoonm.',
+    '..........mppolppolppolpponoom..',
+    '..........mjiiiiiiiiiiihhhhhhm..',
+    '..........moonooonooonooonnnnm..',
+    '...........mmmmmmmmmmmmmmmmmm...',
   ],
   outline: 'm',
-  head: { x: 13, y: 8 },
-  waist: 26,
+  head: { x: 14, y: 6 },
+  waist: 17,
   blink: [
     {
-      x: 12,
-      y: 10,
+      x: 13,
+      y: 8,
       pixels: `
         pppp
-        kpp.`,
+        pppp
+        .pp.`,
     },
   ],
   gesture: [
     {
       x: 13,
-      y: 17,
+      y: 18,
       pixels: `
         .mmmm.
         mopppm
@@ -60,26 +61,27 @@ export const capybara: CreatureArt = {
         .k....`,
     },
   ],
-  young: { rows: [5, 9, 13, 16, 19], columns: [9, 17, 24, 26] },
+  young: { rows: [7, 11, 16, 18, 27], columns: [18, 20, 23, 26] },
   // An orange rests on its back, and a towel on the tub.
   grown: {
     behind: [
       {
-        x: 22,
-        y: 8,
+        x: 24,
+        y: 11,
         pixels: `
-          ..mm..
-          mm43m.
-          .d3cm.
-          .dccbm
-          ..ccbm
-          ....m.`,
+          ...mm..
+          .mm43m.
+          mdd3cm.
+          dzdccbm
+          ddcccbm
+          ..bbbm.
+          ...mm..`,
       },
     ],
     over: [
       {
-        x: 21,
-        y: 22,
+        x: 22,
+        y: 23,
         pixels: `
           mwwwfm
           mwwwfm
@@ -93,8 +95,8 @@ export const capybara: CreatureArt = {
   // A golden gamepad.
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
-    { x: 2, y: 6 },
+    { x: 2, y: 5 },
     { x: 28, y: 4 },
-    { x: 20, y: 2 },
+    { x: 13, y: 2 },
   ],
 };

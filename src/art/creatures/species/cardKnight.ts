@@ -14,16 +14,16 @@ export const cardKnight: CreatureArt = {
     '.kPPQk.kyQQQhQhQhQhQQQQyk.......',
     '.kPPQk..kkkkkkkkkkkkkkkk........',
     '.kPPQk..kwwwwwwwwwwwwwfk........',
-    '.kPPQk..kwwwkwwwwwwkwffk........',
-    '.kPPQk..kwwkwkwwwwkwkffk........',
-    '.kPPQk..kwwkkkwwwwkkkffk........',
-    '.kPPQk..kwwkkkwwwwkkkffk........',
+    '.kPPQk..kwwkkwwwwwwkkffk........',
+    '.kPPQk..kwkwkkwwwwkwkkfk........',
+    '.kPPQk..kwkkkkwwwwkkkkfk........',
+    '.kPPQk..kwwkkwwwwwwkkffk........',
     '.kPPQk..kwttwwkwwkwwttfkkkkk....',
     '.kzyyxk.kwwwwwwkkwwwwfkPPPPQk...',
-    '..kkkkk.kwwwwwwwwwwwwkPPuuvvQk..',
-    '..kPPQQkkwwwwsswwsrwwkPuuzyvQk..',
-    '..kPQQk.kwwwstsssssrwkPuvyxvQk..',
-    '..kkkk..kwwwsssssssrwkPvvvvvQk..',
+    '..kkkkkkkwwwwwwwwwwwwkPPuuvvQk..',
+    '..kPPQQQkwwwwsswwsrwwkPuuzyvQk..',
+    '..kPQkkkkwwwstsssssrwkPuvyxvQk..',
+    '..kkk...kwwwsssssssrwkPvvvvvQk..',
     '..kok...kwwwwsssssrwwfkQvvvQk...',
     '...k....kwwwwwsssrwwwffkQQQk....',
     '........kwwwwwwsrwwwwffkkkk.....',
@@ -38,25 +38,23 @@ export const cardKnight: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 15, y: 6 },
-  waist: 24,
+  waist: 25,
   blink: [
     {
-      x: 11,
+      x: 10,
       y: 11,
       pixels: `
-        .w.
-        w.w
-        ...
-        www`,
+        .ww.
+        w.ww
+        .ww.`,
     },
     {
       x: 18,
       y: 11,
       pixels: `
-        .w.
-        w.w
-        ...
-        www`,
+        .ww.
+        w.wf
+        .ww.`,
     },
   ],
   gesture: [
@@ -72,11 +70,11 @@ export const cardKnight: CreatureArt = {
       y: 15,
       pixels: `
         .zyyxk.
-        _kkkk..
-        ..PPQQk
-        ...Q.k_
-        ..kkk_.
-        ..o._..
+        _kkkk.k
+        ..PPQQQ
+        ...Qkkk
+        ..kk___
+        ..o....
         ._k_...
         .._....`,
     },
@@ -98,7 +96,7 @@ export const cardKnight: CreatureArt = {
         __..`,
     },
   ],
-  young: { rows: [2, 10, 25, 28, 30], columns: [3, 6, 25, 28] },
+  young: { rows: [3, 17, 24, 26, 28], columns: [6, 9, 22, 24] },
   // A long blue cape and a pennant.
   grown: {
     behind: [
@@ -153,7 +151,7 @@ export const cardKnight: CreatureArt = {
     ],
   },
   // Golden armour.
-  master: {},
+  master: { inks: { P: 'z', Q: 'y' } },
   glints: [
     { x: 5, y: 24 },
     { x: 28, y: 4 },

@@ -1,98 +1,111 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A grey game cartridge with ridged shoulders, a sunny label and gold contacts, trailing a plug. */
+/** A grey game cartridge with a clipped corner, standing on its gold contacts and trailing a plug. */
 export const cartridge: CreatureArt = {
   grid: [
     '................................',
     '................................',
     '................................',
     '................................',
-    '................................',
-    '.....kkkkkkkkkkkkkkkkkk.........',
-    '....kjjjjjjjjjjjjjjjjjjk........',
-    '....kjIHIHIHIHIHIHIHIIHkkk......',
-    '....kjIHIHIHIHIHIHIHIIHjjHk.....',
-    '....kjIIIIIIIIIIIIIIIIIIIHk.....',
-    '....kjIGGGGGGGGGGGGGGGGGIHk.....',
-    '....kjIGUUUUUUUUUUUUUzzGIHk.....',
-    '....kjIGUwwUUUUUUUUUUzzGIHk.....',
-    '.kk.kjIGUUUkUUUUUUUkUUUGIHk.....',
-    'kwwkkjIGUUkwkUUUUUkwkUUGIHk.....',
-    'kwfkkjIGUUkkkUUUUUkkkUUGIHk.....',
-    '.kHHkjIGUUkkkUUUUUkkkUUGIHkk....',
-    '..kHkjIG4ttUUUkUkUUUtt4GIHkHk...',
-    '...kkjIG3344UUUkUUU4433GIHkHHk..',
-    '....kjIG333334444443333GIHkkwwk.',
-    '....kjIGGGGGGGGGGGGGGGGGIHkkwfk.',
-    '....kjIIIIIIIHHHHHIIIIIIIHk.kk..',
-    '....kIIIIIIIIIHHHIIIIIIIHHk.....',
-    '.....kHHHHHHHHHHHHHHHHHHHk......',
-    '......kkkkkkkkkkkkkkkkkkk.......',
-    '......kz1z1z1z1y1y1y1y1yk.......',
-    '......ky1y1y1y1x1x1x1x1xk.......',
-    '.......kkkkkkkkkkkkkkkkk........',
-    '.........khhk.....khhk..........',
-    '........ksssk.....ksssk.........',
-    '........krrrk.....krrrk.........',
-    '.........kkk.......kkk..........',
+    '....kkkkkkkkkkkkkkkk............',
+    '...kjjjjjjjjjjjjjjjHk...........',
+    '...kjIIIIIIIIIIIIIIHk...........',
+    '...kjHHHHHIIIIHHHHIHkkkkk.......',
+    '...kjIIIIIIIIIIIIIIIjjjjHk......',
+    '...kjHHGGGGGGGGGGGGGGGHHHk......',
+    '...kjIIGzzsssssssssssGIIHk......',
+    '...kjHHGffffffffffffeGHHHk......',
+    '...kjIIGwwkkwwwwwkkwfGIIHk......',
+    '...kjHHGwkwkkwwwkwkkfGHHHk......',
+    '.kkkjIIGwkkkkwwwkkkkfGIIHk.k.k..',
+    'kwwkjIIGwwkkwwwwwkkwfGIIHkkzkzk.',
+    'kwfkjIIGwttwwkwkwwttfGIIHkkjjik.',
+    '.kHkjIIGwwwwwwkwwwwwfGIIHkkjiik.',
+    '..kkjIIGwwwwwwwwwwwwfGIIHk.kHk..',
+    '...kjIIGuuuuu44444433GIIHk.kHk..',
+    '...kjIIGGGGGGGGGGGGGGGIIHk.kHk..',
+    '...kjIIIIIIIIIIIIIIIIIIIHkkHHk..',
+    '...kjIIIIIIIHHHHHIIIIIIIHkHHk...',
+    '...kIIIIIIIIIHHHIIIIIIIHHkkk....',
+    '....kHHHHHHHHHHHHHHHHHHHk.......',
+    '.....kkkkkkkkkkkkkkkkkkk........',
+    '......kz1z1z1z1y1y1y1yk.........',
+    '......kz1z1z1z1y1y1y1yk.........',
+    '......kz1z1z1z1y1y1y1yk.........',
+    '......ky1y1y1y1x1x1x1xk.........',
+    '......ky1y1y1y1x1x1x1xk.........',
+    '.......kkkkkkkkkkkkkkk..........',
   ],
   outline: 'k',
   head: { x: 15, y: 6 },
-  waist: 28,
+  waist: 23,
   blink: [
     {
-      x: 10,
-      y: 13,
+      x: 9,
+      y: 12,
       pixels: `
-        .U.
-        UUU
-        ...
-        UUU`,
+        .ww.
+        w.ww
+        .ww.`,
     },
     {
-      x: 18,
-      y: 13,
+      x: 16,
+      y: 12,
       pixels: `
-        .U.
-        UUU
-        ...
-        UUU`,
+        .ww.
+        w.ww
+        .ww.`,
     },
   ],
   gesture: [
     {
       x: 0,
-      y: 11,
+      y: 12,
       pixels: `
-        .kk.
-        kwwk
-        kwfk
-        _kHH
-        __kH
-        .__k
-        ..__
-        ..._`,
+        .kk
+        kww
+        kwf
+        _kH
+        __k
+        .__
+        .._`,
+    },
+    {
+      x: 26,
+      y: 13,
+      pixels: `
+        .k.k.
+        kzkzk
+        .jji.
+        ..i..
+        _kHk_
+        .....
+        .....
+        kH...
+        H.k_.
+        kk_..
+        __...`,
     },
   ],
-  young: { rows: [8, 11, 12, 22, 30], columns: [1, 3, 27, 29] },
+  young: { rows: [7, 20, 21, 23, 28], columns: [9, 20, 26, 28] },
   // A second cartridge is stacked on top.
   grown: {
     behind: [
       {
-        x: 8,
-        y: 1,
+        x: 6,
+        y: 0,
         pixels: `
-          .kkkkkkkkkkkkk.
-          kuuuuuuuuuuuuvk
-          kuwwwwwwwwwuvvk
-          kuwsswyywwwuvvk`,
+          .kkkkkkkkkkkk.
+          kuuuuuuuuuuuvk
+          kuwwsswyywwuvk
+          kuuuuuuuuuuuvk`,
       },
     ],
   },
   // The rare gold edition.
-  master: { inks: { I: 'z', H: 'y', G: 'x' } },
+  master: { inks: { I: 'z', H: 'y', G: 'x', j: 'w' } },
   glints: [
-    { x: 2, y: 5 },
+    { x: 2, y: 3 },
     { x: 28, y: 4 },
     { x: 29, y: 25 },
   ],

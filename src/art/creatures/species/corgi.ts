@@ -38,7 +38,7 @@ export const corgi: CreatureArt = {
   ],
   outline: 'm',
   head: { x: 11, y: 11 },
-  waist: 26,
+  waist: 24,
   blink: [
     {
       x: 4,
@@ -81,8 +81,8 @@ export const corgi: CreatureArt = {
         ...mmm.`,
     },
   ],
-  young: { rows: [5, 7, 9, 11, 13], columns: [10, 12, 24, 26] },
-  // A red bandana and a hero's cape.
+  young: { rows: [8, 12, 13, 24], columns: [20, 22, 23, 25] },
+  // A red saddle cloth with a gold fringe.
   grown: {
     over: [
       {

@@ -5,128 +5,125 @@ export const d20: CreatureArt = {
   grid: [
     '................................',
     '................................',
-    '................................',
-    '...............B................',
-    '.............BBPBB..............',
-    '...........BBUUPuuBB............',
-    '.........BBUUUUPuuuuBB..........',
-    '.......BBUUUUUUPuuuuuuBB........',
-    '.....BBUUUUUUUPPPuuuuuuuBB......',
-    '....BPPPPPPPPPPUPPPPPPPPPPB.....',
-    '....BPuuuuuuuPUUUPvvvvvvvQB.....',
-    '....BPuuuuuuPUUUUuPvvvvvvQB.....',
-    '....BPuuuuuPUUUUuuuPvvvvvQB.....',
-    '....BPuuuuuPUUuuuuuPvvvvvQB.....',
-    '..BBBPuuuuPUuuuuuuuuPvvvvQB.BB..',
-    '.BwwBPuuuPUukuuuuukuuPvvvQBBwwB.',
-    '.BwwBPuuuPukwkuuukwkuPvvvQBjwwB.',
-    '..BjBPuuPuukkkuuukkkuuPvvQBijB..',
-    '...BBPuPuuukkkuuukkkuuuPvQBiB...',
-    '....BPuPuuttuukukuuttuuPvQBB....',
-    '....BPPuuuuuuuukuuuuuuuuPQB.....',
-    '....BPPPPPPPPPPPPPPPPQQQQQB.....',
-    '.....BvvvQvvvvvvvvvvvQBBBB......',
-    '......BBvvvQvvvvvvvQBBB.........',
-    '........BBvvvQvvvQBBB...........',
-    '..........BBvvvQBBBBB...........',
-    '..........BiBBvQB.BjiB..........',
-    '..........BijBBB..BjiB..........',
-    '..........BijB....BjiB..........',
-    '.........BwwjB....BjwwB.........',
+    '...............BB...............',
+    '.............BBUuBB.............',
+    '...........BBUUUuuuBB...........',
+    '.........BBUUUUUuuuuuBB.........',
+    '.......BBUUUUUUPPuuuuuuBB.......',
+    '.....BBUUUUUUUPuuPuuuuuuuBB.....',
+    '....BPUUUUUUPPPuuPPPuuuuuuQB....',
+    '....BPPPPPPPvPuUuuPvQQQQQQQB....',
+    '....BPvvvvvvPuUuuuuPvvvvvvQB....',
+    '....BPvvvvvvPuuuuuuPvvvvvvQB....',
+    '.BB.BPvvvvvPuuuuuuuuPvvvvvQB.BB.',
+    'BwwBBPvvvvPuuuuuuuuuuPvvvvQBBwwB',
+    'BwjBBPvvvPukkuuuuuukkuPvvvQBBjwB',
+    '.BjBBPvvvPkwkkuuuukwkkPvvvQBBjB.',
+    '.BjjBPvvPukkkkuuuukkkkuPvvQBjjB.',
+    '..BBBPvPuuukkuuuuuukkuuuPvQBBB..',
+    '....BPvPuttuuukuukuuuttuPvQB....',
+    '....BPPuuuuuuuukkuuuuuuuuPQB....',
+    '....BPPPPPPPPPPPPPPPPQQQQQQB....',
+    '.....BvvvQQvvvvvvvvvvQQvvvB.....',
+    '......BBvvvQQvvvvvvQQvvvBB......',
+    '........BBvvvQQvvQQvvvBB........',
+    '..........BBvvvQQvvvBB..........',
+    '...........BBBvvvvBBB...........',
+    '...........BjBBBBBBjB...........',
+    '...........BjB....BjB...........',
+    '...........BjB....BjB...........',
+    '..........BwwB....BwwB..........',
     '.........BwwjB....BjwwB.........',
     '..........BBB......BBB..........',
   ],
   outline: 'B',
-  head: { x: 15, y: 6 },
+  head: { x: 15, y: 5 },
   waist: 28,
   blink: [
     {
-      x: 11,
-      y: 15,
+      x: 10,
+      y: 14,
       pixels: `
-        .u.
-        uuu
-        ...
-        uuu`,
+        .uu.
+        uuuu
+        .uu.`,
     },
     {
-      x: 17,
-      y: 15,
+      x: 18,
+      y: 14,
       pixels: `
-        .u.
-        uuu
-        ...
-        uuu`,
+        .uu.
+        uuuu
+        .uu.`,
     },
   ],
   gesture: [
     {
-      x: 1,
-      y: 12,
-      pixels: `
-        .BB
-        Bww
-        Bww
-        _Bj
-        __B
-        .__
-        .._`,
-    },
-    {
-      x: 27,
-      y: 12,
+      x: 0,
+      y: 10,
       pixels: `
         .BB.
         BwwB
-        jwwB
-        ijB_
-        iB__
-        B__.
-        __..
-        _...`,
+        BwjB
+        _Bj.
+        _B.j
+        ._B.
+        .___
+        ..__`,
+    },
+    {
+      x: 28,
+      y: 10,
+      pixels: `
+        .BB.
+        BwwB
+        BjwB
+        .jB_
+        j.B_
+        .B_.
+        ___.
+        __..`,
     },
   ],
-  young: { rows: [4, 10, 12, 26, 30], columns: [2, 7, 23, 28] },
+  young: { rows: [5, 11, 13, 23, 28], columns: [6, 8, 23, 25] },
   // Small white wings.
   grown: {
     behind: [
       {
         x: 0,
-        y: 4,
+        y: 0,
         pixels: `
-          .B...
-          BwB..
-          BwwB.
-          BwwwB
-          Bfwww
-          Bjww.
-          .Bjw.
-          .Bjj.
-          ..Bj.
-          ...B.`,
+          .B.......
+          BwBB.....
+          BwwwBB...
+          BwwwwwB..
+          BjwwwwwB.
+          .BjjwwwwB
+          .Bwwwww..
+          ..Bjj....
+          ...B.....`,
       },
       {
-        x: 26,
-        y: 4,
+        x: 23,
+        y: 0,
         pixels: `
-          ....B.
-          ...BwB
-          ..BwwB
-          .BwwwB
-          BwwwfB
-          .wwwjB
-          .wwjB.
-          .wjjB.
-          .jjB..
-          .BB...`,
+          .......B.
+          .....BBwB
+          ...BBwwwB
+          ..BwwwwwB
+          .BwwwwwjB
+          BwwwwjjB.
+          ..wwwwwB.
+          ....jjB..
+          .....B...`,
       },
     ],
   },
   // Its edges turn to gold.
-  master: {},
+  master: { inks: { P: 'z', Q: 'y' } },
   glints: [
-    { x: 4, y: 4 },
-    { x: 27, y: 4 },
+    { x: 8, y: 2 },
+    { x: 23, y: 2 },
     { x: 29, y: 22 },
   ],
 };

@@ -11,20 +11,20 @@ export const dragon: CreatureArt = {
     '........kwk....kwfk.............',
     '.......kwfk...kwfek.............',
     '.......kkkkkkkkkfek.............',
-    '......kkUUUUUUVTkk..............',
-    '.....kUUUUUUVVVVVTk.............',
-    '....kUUUUVVVVVVVVVTk............',
-    '....kUwkVVVVVkkVVVTTk...........',
-    '....kUkkVVVVkwwkVVTTk....kk.....',
-    '...kkUkkVVVVkwkkVVTTk..kkcck....',
-    '..kUUVVVVVVVkkkkVVTTkkkccdck....',
-    '.kU1VV1VVVVVVkkVVVTTkccddbdck...',
-    '.kVVVVVVVVVVVVVVVTTTkddbbddck...',
-    '.kTVVVVVVV1VVVVttTTkdbbddddck...',
-    '..kT111w11VVVVTTTTkcbdddbdkck...',
-    '...kkTTTTTTTTTTTkkkcdddkbk.k....',
-    '.....kkkkkkkkkkkVTkcdkk.k...kk..',
-    '........kfffffUVVVTkk......kcbk.',
+    '......kkUUUUUUVTkk...........k..',
+    '.....kUUUUUUVVVVVTk........kkck.',
+    '....kUUUUVVVVVVVVVTk.....kkccck.',
+    '....kUwkVVVVVkkVVVTTk...kccdbck.',
+    '....kUkkVVVVkwwkVVTTk..kcddbdck.',
+    '...kkUkkVVVVkwkkVVTTk.kcddbddck.',
+    '..kUUVVVVVVVkkkkVVTTk.kcdbddkck.',
+    '.kU1VV1VVVVVVkkVVVTTkkcdbdddkk..',
+    '.kVVVVVVVVVVVVVVVTTTkcdbddkck...',
+    '.kTVVVVVVV1VVVVttTTkcdbdkk.k....',
+    '..kT111w11VVVVTTTTkcdbkk........',
+    '...kkTTTTTTTTTTTkkkcdk..........',
+    '.....kkkkkkkkkkkVTkkk.......kk..',
+    '........kfffffUVVVTk.......kcbk.',
     '.......kfwwwwTfVTVVTk.....kcccbk',
     '.......keeeeeTeVTVVTk.....kccbk.',
     '.......kfwwwwwTwVVVTTk.....kVTk.',
@@ -38,7 +38,7 @@ export const dragon: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 12, y: 9 },
-  waist: 23,
+  waist: 25,
   blink: [
     {
       x: 6,
@@ -59,22 +59,22 @@ export const dragon: CreatureArt = {
   ],
   gesture: [
     {
-      x: 21,
-      y: 12,
+      x: 20,
+      y: 8,
       pixels: `
-        ....__...
-        .._____..
-        _.kkkk...
-        k.cccc...
-        c.d.b.dck
-        d.b...dck
-        b..dbdkck
-        ..dkbk_k.
-        d.k_k....
-        k........`,
+        ........._.
+        .......____
+        .....__kkk_
+        .....kkcc..
+        .....ccdb..
+        ......db...
+        .kcd..b.d..
+        .cdb.....ck
+        .dbd.....k.
+        dbd........`,
     },
   ],
-  young: { rows: [5, 6, 10, 16, 25], columns: [2, 11, 22, 24] },
+  young: { rows: [9, 18, 21, 23, 27], columns: [10, 17, 21, 24] },
   // Long horns and a great wing.
   grown: {
     behind: [
@@ -82,36 +82,27 @@ export const dragon: CreatureArt = {
         x: 6,
         y: 0,
         pixels: `
-          ...k.......kk.
-          ..kwk.....kwfk
-          .kwfk....kwfk.
-          .kwfk...kwffk.
-          kwf.k..kwf..k.
-          kw.....kw.....
-          k......k......`,
-      },
-      {
-        x: 20,
-        y: 3,
-        pixels: `
-          .........k.
-          .......kkck
-          .....kkccck
-          ....kccdbck
-          ...kcddbdck
-          ..kcddbddck
-          .kcddbdddck
-          kcddbddddck
-          .cdbddddbck
-          .cbdddbbdck
-          .cdddbdddck
-          .c......kck
-          .........k.`,
+          ...k.......kk............
+          ..kwk.....kwfk.........k.
+          .kwfk....kwfk........kkck
+          .kwfk...kwffk......kkccck
+          kwf.k..kwf..k.....kccdbck
+          kw.....kw........kcddbdck
+          k......k........kcddbddck
+          ...............kcddbdddck
+          ..............kcddbddddck
+          ..............kcdbddddbck
+          ..............kcbdddb...k
+          ...............cdd.......
+          ...............cd........
+          ...............c.........
+          ...............k.........`,
       },
     ],
   },
   // A golden belly and a puff of fire.
   master: {
+    inks: { f: 'z', e: 'y' },
     over: [
       {
         x: 0,
@@ -129,6 +120,7 @@ export const dragon: CreatureArt = {
   },
   glints: [
     { x: 3, y: 6 },
-    { x: 26, y: 2 },
+    { x: 23, y: 2 },
+    { x: 24, y: 21 },
   ],
 };

@@ -76,7 +76,7 @@ export const duck: CreatureArt = {
         ..zzzz.....`,
     },
   ],
-  young: { rows: [3, 6, 19, 28, 29], columns: [14, 20, 24, 26] },
+  young: { rows: [3, 6, 19, 28, 29], columns: [20, 24, 26, 28] },
   // A red and white swim ring.
   grown: {
     over: [

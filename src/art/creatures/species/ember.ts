@@ -6,39 +6,39 @@ export const ember: CreatureArt = {
     '................................',
     '................................',
     '................................',
-    '..............a.................',
-    '.............aca................',
-    '............acca................',
-    '...........accca....a...........',
-    '..........accdcca..aca..........',
-    '......a...acddcca.acca..........',
-    '.....aca.accdddccaccca..........',
-    '.....accaccddzddccccca..........',
-    '.....accccddzzzddcdccba...aaa...',
-    '....acccdddzzzzzddddcba..awwfa..',
-    '....acddddzzzzzzzzdddcba.awwfa..',
-    '...accdddzzzwwzzzzzddccbaawwfa..',
-    '...accddzzzwwwwzzzzzdccbaaddea..',
-    '...acddzzzzwwwwzzzzzddcbaacdca..',
-    '...acddzzzzzwwzzzzzzzdcba.aaa...',
+    '...............a................',
+    '.............aaca...............',
+    '............accca...............',
+    '...........acccca...a...........',
+    '......a...accdcca..aca..........',
+    '.....aca..acddcca.acca..........',
+    '.....accaaccdddccaccca..........',
+    '....accccacddzddcccdcba...aaa...',
+    '....accdcccdzzzddcddcba..awwfa..',
+    '....accddddzzzzzddddccba.awwfa..',
+    '....accddddzzzzdddddccba.awwfa..',
+    '....acdddzzzzzzzzzdddcba.awwfa..',
+    '...accddzwwzzzzzzzzddccbaafeea..',
+    '...acddzwwwzzzzzzzzzddcba.aaa...',
+    '...acddzzzzzzzzzzzzzzdcba.mom...',
     '...acdzzzkkzzzzzzkkzzdcba.mom...',
     '...acdzzkwwkzzzzkwwkzdcba.mom...',
     '...acdzzkwkkzzzzkwkkzdcba.mom...',
     '..aacdzzkkkkzzzzkkkkzdcbaamom...',
     '.addcdzzzkkzzzzzzkkzzdccddddm...',
-    '.addcdzttzzzaaaazzzttdcccddcm...',
-    '..acccdzzzzzassazzzzdccbbbcbm...',
-    '...aacddzzzzzaazzzzddcbaaamom...',
+    '.addcdzttzzzmzzmzzzttdcccddcm...',
+    '..acccdzzzzzzmmzzzzzdccbbbcbm...',
+    '...aacddzzzzzzzzzzzddcbaaamom...',
     '....abcdddzzzzzzzdddcbba...m....',
     '.....abccddddddddddcbba.........',
     '......aabbccccccbbbbaa..........',
-    '.......aaaaaaaaaaaaaa...........',
-    '.......abbbba..abbbba...........',
+    '........aaaaaaaaaaaa............',
+    '.......acccba..abccca...........',
     '........aaaa....aaaa............',
   ],
   outline: 'a',
-  head: { x: 14, y: 11 },
-  waist: 26,
+  head: { x: 13, y: 11 },
+  waist: 27,
   blink: [
     {
       x: 8,
@@ -72,51 +72,78 @@ export const ember: CreatureArt = {
         .._`,
     },
     {
-      x: 4,
+      x: 7,
       y: 3,
       pixels: `
-        ........a._........
-        .......ac.__.......
-        .......ac.a_.......
-        ............a..._..
-        ...a.._a....ca.__..
-        ...ca...c.d.ca__aca
-        ...ca......d.caa.ca
-        ....c.d...z.d....ca
-        ac.........z...d...
-        ...d...............`,
+        ....a..._........
+        ...aca.___.......
+        ...acc.a__.......
+        a..ac...a...._...
+        ca.......ca.__...
+        ca.....d.ca__aca.
+        .c......d.caa.ca.
+        .......z.d..c.cba
+        ........z....dcba
+        .............d...`,
     },
   ],
-  young: { rows: [4, 5, 7, 14, 16], columns: [2, 7, 20, 25] },
-  // A taller, red blaze.
+  young: { rows: [10, 12, 14, 16, 26], columns: [5, 6, 21, 22] },
+  // A red scarf, a second marshmallow and two sparks of its own.
   grown: {
     behind: [
       {
-        x: 2,
+        x: 1,
+        y: 2,
+        pixels: `
+          ...a..
+          ..ada.
+          .adda.
+          adzdca
+          adwzca
+          .adca.
+          ..aa..`,
+      },
+      {
+        x: 19,
         y: 0,
         pixels: `
-          .........a............
-          ........asa...........
-          .......assa........a..
-          .......asssa......asa.
-          ..a...assrs......assa.
-          .asa..assr...a...assa.
-          .assaassr.....a.asssa.
-          .asssassr......assr.a.
-          .ass.ssr.......ssr..a.
-          ass...r.............a.
-          ass.................sa
-          asr..................a
-          as...................a
-          as....................`,
+          ..a...
+          .ada..
+          .adda.
+          adzdca
+          .adca.
+          ..aa..`,
+      },
+    ],
+    over: [
+      {
+        x: 4,
+        y: 25,
+        pixels: `
+          .qqqqqqqqqqqqqqqqqq.
+          qtssssssssssssssrrrq
+          .qrrssssssssrrssrrq.
+          ..qqqqqqqqqqqqssrq..
+          .............qsrrq..
+          ..............qqq...`,
+      },
+      {
+        x: 25,
+        y: 5,
+        pixels: `
+          .aaa.
+          aSSta
+          aSSta
+          aSSta
+          attsa`,
       },
     ],
   },
-  // The blaze burns blue.
-  master: { inks: { s: 'U', r: 'u' } },
+  // Its edges burn blue.
+  master: { inks: { c: 'v', d: 'u', b: 'a' } },
   glints: [
-    { x: 2, y: 3 },
-    { x: 28, y: 4 },
-    { x: 17, y: 3 },
+    { x: 7, y: 2 },
+    { x: 29, y: 3 },
+    { x: 17, y: 2 },
   ],
 };

@@ -5,9 +5,9 @@ export const fox: CreatureArt = {
   grid: [
     '................................',
     '...m................m...........',
-    '..mGm..............mGm..........',
-    '..mGGm............mGGm..........',
-    '..mGGGm..........mGGGm..........',
+    '..mnm..............mnm..........',
+    '..mnnm............mnnm..........',
+    '..mnnnm..........mnnnm..........',
     '..mdfcdm........mccfbm..........',
     '..mdffcdm......mccffbm..........',
     '..mdfffcdmmmmmmccffebm..........',
@@ -19,26 +19,26 @@ export const fox: CreatureArt = {
     '.mcccckwkkcccckwkkcccbmwwwwwwfm.',
     'mfwccckkkkcccckkkkccbffmwwwwffm.',
     '.mwwwwckkcccccckkcwwwfmdwdwwcfm.',
-    'mffwttwwwccccccwwwttfffmdccccbm.',
+    'mffwttwwwwccccwwwwttfffmdccccbm.',
     '.mmffwwwwwwkkwwwwffffmmdccccccbm',
     '...mmfffwwwwwwfffffmmmdccccccbbm',
     '.....mmmffffffffmmm..mdccccccbbm',
     '.......mmmmmmmmmm....mdccccccbbm',
     '......mddwwwwwwcbm...mdccccccbbm',
     '.....mmdkkkkkkkkbm...mdcccccbbbm',
-    '....mHGmPPPPPPPPkmm.mdccccccbbm.',
-    '....mGGmPgPPPPrPmHGmmccccccbbbm.',
-    '.....mmPgggPPvP2mGGmccccccbbbm..',
+    '....monmPPPPPPPPkmm.mdccccccbbm.',
+    '....mnnmPgPPPPrPmonmmccccccbbbm.',
+    '.....mmPgggPPvP2mnnmccccccbbbm..',
     '.....mkQPgQQQQyQQmmccccccbbbm...',
     '.....mkQQQkkkkQQQkmccccbbbbm....',
     '.....mbkkkcwwckkkbmcbbbbbmm.....',
-    '......mGGGGbbGGGGmbbbbmmm.......',
-    '.....mGGGGGmmGGGGGmmmm..........',
+    '......mnnnnbbnnnnmbbbbmmm.......',
+    '.....mnnnnnmmnnnnnmmmm..........',
     '......mmmmm..mmmmm..............',
   ],
   outline: 'm',
   head: { x: 11, y: 9 },
-  waist: 24,
+  waist: 28,
   blink: [
     {
       x: 6,
@@ -63,8 +63,8 @@ export const fox: CreatureArt = {
       y: 21,
       pixels: `
         .m..
-        mHGm
-        .G..
+        monm
+        .n..
         _mmP
         ..k.`,
     },
@@ -80,7 +80,7 @@ export const fox: CreatureArt = {
         .....f..`,
     },
   ],
-  young: { rows: [2, 3, 5, 8, 10], columns: [1, 10, 13, 22] },
+  young: { rows: [6, 9, 19, 21, 28], columns: [2, 11, 21, 25] },
   // A second tail.
   grown: {
     behind: [

@@ -37,26 +37,26 @@ export const frog: CreatureArt = {
     '.11.11.1..1111....1111..1.11.11.',
   ],
   outline: '1',
-  head: { x: 15, y: 13 },
-  waist: 23,
+  head: { x: 15, y: 12 },
+  waist: 20,
   blink: [
     {
       x: 7,
       y: 11,
       pixels: `
-        .ww.
-        w..w
-        w.ww
-        .ww.`,
+        .33.
+        3333
+        3333
+        .33.`,
     },
     {
       x: 21,
       y: 11,
       pixels: `
-        .ww.
-        w..w
-        w.ww
-        .ww.`,
+        .33.
+        3333
+        3333
+        .33.`,
     },
   ],
   gesture: [
@@ -72,8 +72,8 @@ export const frog: CreatureArt = {
         3k..`,
     },
   ],
-  young: { rows: [9, 16, 20, 24], columns: [1, 14, 17, 30] },
-  // A lily pad and its flower.
+  young: { rows: [9, 16, 21, 28], columns: [3, 5, 26, 28] },
+  // A flowering lily pad for a parasol.
   grown: {
     behind: [
       {

@@ -6,43 +6,43 @@ export const ghost: CreatureArt = {
     '................................',
     '................................',
     '................................',
-    '............gggggg..............',
-    '..........ggwwwwwwgg............',
-    '.........gwwwwwwwwwjg...........',
-    '........gwwwwwwwwwwwjg..........',
-    '.......gwwwwwwwwwwwwwjg.........',
-    '......gwwwwwwwwwwwwwwjjg........',
-    '..a...gwwwwwwwwwwwwwwjjg........',
-    '.ada.gwwwkkwwwwwwkkwwwjjg.......',
-    '.azdagwwkwwkwwwwkwwkwwjjg.......',
-    '.awzagwwkwkkwwwwkwkkwwjjg.......',
-    '..aa.gwwkkkkwwwwkkkkwwjjg.......',
-    '.kwfkgwwwkkwwwwwwkkwwwjjg.......',
-    '.kwfkgwttwwwkkwwwwttwwjjg.......',
-    '.kfekgwwwwwwsswwwwwwwwjjg.......',
-    'kzyyxkwwwwwwwwwwwwwwwwjjg.......',
-    '.kkkkgwwwwwwwwwwwwwwwjjjg...gg..',
-    '..gwwwwwwwwwwwwwwiwwwijjg..gjjg.',
+    '................................',
+    '.............gggggg.............',
+    '...........ggwwwwwwgg...........',
+    '..........gwwwwwwwwwjg..........',
+    '.........gwwwwwwwwwwwjg.........',
+    '........gwwwwwwwwwwwwwjg........',
+    '.......gwwwwwwwwwwwwwwjg........',
+    '..a....gwwwwwwwwwwwwwwjjg.......',
+    '.ada..gwwwkkwwwwwwkkwwjjg.......',
+    '.azda.gwwkwwkwwwwkwwkwjjg.......',
+    '.awza.gwwkwkkwwwwkwkkwjjg.......',
+    '..aa..gwwkkkkwwwwkkkkwjjg.......',
+    '.kwfk.gwwwkkwwwwwwkkwwjjg.......',
+    '.kwfk.gwttwwwwkkwwwttwjjg.......',
+    '.kfek.gwwwwwwwsswwwwwwjjg.......',
+    'kzyyxkgwwwwwwwwwwwwwwwjjg.......',
+    '.kkkkggwwwwwwwwwwwwwwjjjg....gg.',
+    '..gwwwwwwwwwwwwwwiwwwijjg...gjjg',
     '..gjwwwwwwwwwwwwwiwwjijjg...gjig',
     '...gjjjwwwwwwwwwwwiiijjjjgggjjig',
     '....gggwwwwwwwwwwwwwjjjjjjjjjig.',
-    '......gjwwwwwwwwwwwjjjjjjjjiig..',
-    '.......gjwwwwwwwwjjjjjjjjiigg...',
-    '.......gjjjwwwwjjjjjjjjjigg.....',
-    '........gjjjjjjjjjjjjjiig.......',
-    '........gjjiggjjjiggiiig........',
-    '.........gig..giig..ggg.........',
-    '..........g....gg...............',
-    '................................',
+    '......gwwwwwwwwwwwwjjjjjjjjiig..',
+    '......gjwwwwwwwwwjjjjjjjjjigg...',
+    '.....gjjjjjwwwwjjjjjjjjjigg.....',
+    '.....gjjjjjjjjjjjjjjjjiig.......',
+    '.....gjjigggjjjigggjiigg........',
+    '......gig...giig...gig..........',
+    '.......g.....gg.....g...........',
     '................................',
   ],
   outline: 'g',
-  head: { x: 15, y: 5 },
+  head: { x: 14, y: 7 },
   waist: 31,
   blink: [
     {
-      x: 8,
-      y: 10,
+      x: 9,
+      y: 11,
       pixels: `
         .ww.
         w..w
@@ -50,8 +50,8 @@ export const ghost: CreatureArt = {
         .ww.`,
     },
     {
-      x: 16,
-      y: 10,
+      x: 17,
+      y: 11,
       pixels: `
         .ww.
         w..w
@@ -62,7 +62,7 @@ export const ghost: CreatureArt = {
   gesture: [
     {
       x: 1,
-      y: 9,
+      y: 10,
       pixels: `
         ._a.
         _ada
@@ -70,50 +70,65 @@ export const ghost: CreatureArt = {
         .zw.`,
     },
     {
-      x: 27,
-      y: 18,
+      x: 28,
+      y: 19,
       pixels: `
         .__.
-        __g.
-        ...j`,
+        __g_
+        .gj.`,
     },
   ],
-  young: { rows: [6, 8, 19, 23, 25], columns: [1, 12, 15, 26] },
-  // A trailing chain.
+  young: { rows: [8, 10, 18, 23, 25], columns: [6, 21, 23, 26] },
+  // A violet bow tie, and a little ghost in tow.
   grown: {
+    behind: [
+      {
+        x: 24,
+        y: 6,
+        pixels: `
+          .gggg..
+          gwwwwg.
+          wwwwwjg
+          wkwkwjg
+          .kwkwjg
+          .wwwjjg
+          .jwjjjg
+          .gjggjg
+          ..g..g.`,
+      },
+    ],
     over: [
       {
-        x: 8,
-        y: 20,
+        x: 10,
+        y: 19,
         pixels: `
-          .kk.kk.kk.kk.kk.
-          kihkihkihk.hkihk
-          .kkhkkkkkhkkhkk.
-          ...k.kzykk..k...
-          ....kzyyxk......
-          ....kykkxk......
-          ....kyyxxk......
-          .....kkkk.......`,
+          .66..66.
+          69866876
+          68897776
+          68766776
+          .66..66.`,
       },
     ],
   },
-  // A halo, and a will-o'-the-wisp flame.
+  // A halo, and the tie turns to gold.
   master: {
+    inks: { 8: 'y', 7: 'x', 9: 'z' },
     behind: [
       {
-        x: 9,
+        x: 10,
         y: 0,
         pixels: `
-          ..kkkkkkkkk.
-          .kzzzzzzzzyk
+          ..kkkkkkkk..
+          .kzzzzzzzyk.
           kzykkkkkkyxk
-          .kk......kk.`,
+          .kyyyyyyyxk.
+          ..k......k..`,
       },
     ],
   },
   glints: [
     { x: 3, y: 6 },
-    { x: 28, y: 4 },
-    { x: 29, y: 27 },
+    { x: 28, y: 3 },
+    { x: 27, y: 18 },
   ],
 };

@@ -3,46 +3,46 @@ import type { CreatureArt } from '../creatureArt';
 /** A green pedlar with huge ears, under a towering pack, holding up a coin. */
 export const goblin: CreatureArt = {
   grid: [
-    '................................',
-    '..................kkkkkkkkkkk...',
-    '.................ktsynsssynfek..',
-    '................ktssynsssyfrrek.',
-    '................ksrrxnrrrxerrek.',
-    '.................krrxnrrrxneek..',
-    '..................kkkkkkkkkkk...',
-    '..............11.mlllllllpom....',
-    '.............143mlllllllpppom...',
-    '.........1111433111ppppppppom...',
-    '.11....11444444433211ppny11om...',
-    '14411.1444444443333321o11441m...',
-    '1344411444333333333321144431m...',
-    '.13t41443333333333332214t31nm...',
-    '.133t1443kk333333kk3221t331nm...',
-    '..133143kwkk3333kwkk221331nnm...',
-    '...13143kkkk3443kkkk22131onnm...',
-    '....11433kk333233kk32211oonnm...',
-    '...kk133333333333333221oooonm...',
-    '..kzyk23331333333132221ppppoom..',
-    '.kzwyxk22331w11w122221ppyypoom..',
-    '.kzyyxk11222222222211onnnnnnnm..',
-    '..kxxk1.k1111111111kooooooonnm..',
-    '...kk331888888777776kooooonnnm..',
-    '..143331887777777766koooonnnm...',
-    '...1321k877777777766knnnnnnm....',
-    '....11.knnnnnzynnnnnkmmmmmm.....',
-    '.......k677776677666k...........',
-    '........k6666kk6666k............',
+    '................kkkkkkkkkkk.....',
+    '...............ktsynsssynfek....',
+    '..............ktssynsssyfrrek...',
+    '...............krrxnrrrxneek....',
+    '...............mmmmmmmmmmkk.....',
+    '..............mlllllllppom......',
+    '.............mlllllllppppom.....',
+    '.............mllpppnyppppom.....',
+    '.............mnnnnnnynnnnnm.....',
+    '.............mpooooooooonnm.....',
+    '.............mpooooooooonnm.....',
+    '.1.......1111111111ooooonn1.....',
+    '1411...11444444433211ooo1141....',
+    '1344111444444443333321114431....',
+    '13t4441444333333333321444t31....',
+    '.13tt1443kk333333kk3221tt31.....',
+    '..13t144kwkk3333kwkk221t31m.....',
+    '...13143kkkk3333kkkk22131nm.....',
+    '....11433kk333333kk32211nnm.....',
+    '.....133tt33322333tt221mmmm.....',
+    '.....123333133331332221ponm.....',
+    '...kk.12233311w1322221oooonm....',
+    '..kzyk.11222222222211ppppppom...',
+    '.kzwyxk..1111111111ooppyyppom...',
+    '.kzyyxk..k88888876koonnnnnnnm...',
+    '..kxxk11k8777777776kooooooonm...',
+    '...kk3331nnnnzynnnnknnnnnnnm....',
+    '....1321k7776666776kmmmmmmm.....',
+    '.....11.k666kkkk666k............',
     '.......kokkkk..kkkkok...........',
     '.......knnnnk..knnnnk...........',
     '........kkkk....kkkk............',
   ],
   outline: 'k',
-  head: { x: 13, y: 9 },
-  waist: 26,
+  head: { x: 13, y: 12 },
+  waist: 28,
   blink: [
     {
       x: 8,
-      y: 14,
+      y: 15,
       pixels: `
         .33.
         3333
@@ -50,7 +50,7 @@ export const goblin: CreatureArt = {
     },
     {
       x: 16,
-      y: 14,
+      y: 15,
       pixels: `
         .33.
         3333
@@ -60,61 +60,55 @@ export const goblin: CreatureArt = {
   gesture: [
     {
       x: 1,
-      y: 17,
+      y: 20,
       pixels: `
-        ..kk...
-        .kzyk..
-        kzw.xk.
-        ..y....
-        _kxxk1.
-        ._kk331
-        .143...
-        ._1.21k
-        .._11_.
-        ...__..`,
+        ..kk....
+        .kzyk...
+        kzw.xk..
+        ..y.....
+        _kxxk11.
+        ._kk3331
+        .._1.21k
+        ..._11_.
+        ....__..`,
     },
   ],
-  young: { rows: [4, 8, 13, 24, 30], columns: [4, 12, 15, 23] },
+  young: { rows: [4, 8, 14, 25, 29], columns: [3, 13, 14, 23] },
   // A lantern hangs from the pack.
   grown: {
     over: [
       {
-        x: 26,
-        y: 23,
+        x: 25,
+        y: 4,
         pixels: `
-          ..k..
-          .khk.
-          khhhk
-          kzwzk
-          kzzyk
-          khhhk
-          .kkk.`,
+          ..kkk..
+          kooook.
+          .kkkhk.
+          ..khhhk
+          ..kzwzk
+          ..kzzyk
+          ...kkk.`,
       },
     ],
   },
   // A gold earring and a silk coat.
   master: {
+    inks: { 7: 'r', 8: 's', 6: 'q' },
     over: [
       {
         x: 2,
-        y: 15,
+        y: 16,
         pixels: `
           .kk.
           kzyk
-          kyxk`,
-      },
-      {
-        x: 10,
-        y: 23,
-        pixels: `
-          zy....zy
-          .zy..zy.
-          ..zzyy..`,
+          kyxk
+          .kk.`,
       },
     ],
   },
   glints: [
     { x: 3, y: 6 },
-    { x: 14, y: 2 },
+    { x: 29, y: 16 },
+    { x: 12, y: 4 },
   ],
 };

@@ -1,98 +1,99 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A broad-shouldered heap of bright puzzle blocks with huge fists. */
+/** A broad-shouldered heap of bright puzzle blocks with one fist raised. */
 export const golem: CreatureArt = {
   grid: [
     '................................',
     '................................',
-    '................................',
-    '................................',
-    '.........kkkkkkkkkkkkkk.........',
-    '........kUUUUUUUUUUUUUVk........',
-    '........kUwwVVVVVVVVVVTk........',
-    '........kUwVVVVVVVVVVVTk........',
-    '........kUVVVVVVVVVVVVTk........',
-    '........kUVwkkVVVVwkkVTk........',
-    '........kUVkkkVVVVkkkVTk........',
-    '........kUVkkkVVVVkkkVTk........',
-    '..kkkkk.kUVttVVVVVVttVTk.kkkkk..',
-    '.k44443kkUVVVVkkkkVVVVTkkddddck.',
-    '.k43332kkUVVVVVVVVVVVVTkkdcccbk.',
-    '.k43332kkVTTTTTTTTTTTTTkkdcccbk.',
-    '.k32222kkkkkkkkkkkkkkkkkkcbbbbk.',
-    '.kkkkkkzzzzzzzykUUUUUUUUukkkkkk.',
-    'k44443kzyyyyyyxkUuuuuuuuvkddddck',
-    'k43332kzyyyyyyxkUuuuuuuuvkdcccbk',
-    'k43332kyxxxzyyxkuvvvUuuuvkdcccbk',
-    'k43332kkkkkzyyxkkkkkUuuuvkdcccbk',
-    'k32222kkddkzyyxkdddkUuuvkkcbbbbk',
-    '.kkkkkkkdckzyyxkdcbkUuuvkkkkkkk.',
-    'k444443kcbkyxxxkcbbkuvvvkdddddck',
-    'k433332kkkkkkkk.kkkkkkkkkdccccbk',
-    'k433332kk9998k....ktttskkdccccbk',
-    'k322222kk9887k....ktssrkkcbbbbbk',
-    '.kkkkkk.k9887k....ktssrk.kkkkkk.',
+    '.kkkkk..........................',
+    'k44443k.........................',
+    'k43332k..kkkkkkkkkkkkkk.........',
+    'k43332k.kUUUUUUUUUUUUUVk........',
+    'k43332k.kUwwVVVVVVVVVVTk........',
+    'k32222k.kUwVVVVVVVVVVVTk........',
+    '.kkkkk..kUVkkVVVVVVkkVTk........',
+    'k4443k..kUkwkkVVVVkwkkTk........',
+    'k4332k..kUkkkkVVVVkkkkTk........',
+    'k4332k..kUVkkVVVVVVkkVTk........',
+    'k3222k..kUttVVkVVkVVttTk.kkkkk..',
+    '.kkkk...kUVVVVVkkVVVVVTkkddddck.',
+    'k4443k..kUVVVVVVVVVVVVTkkdcccbk.',
+    'k4332k..kVTTTTTTTTTTTTTkkdcccbk.',
+    'k4332k.kkkkkkkkkkkkkkkkkkcbbbbk.',
+    'k3222kkzzzzzzzykUUUUUUUUukkkkkk.',
+    'kkkkk4kzyyyyyyxkUuuuuuuuvkddddck',
+    'k43333kzyyyyyyxkUuuuuuuuvkdcccbk',
+    'k32222kyxxxzyyxkuvvvUuuuvkdcccbk',
+    '.kkkkkkkkkkzyyxkkkkkUuuuvkdcccbk',
+    '.......kddkzyyxkdddkUuuvkkcbbbbk',
+    '.......kdckzyyxkdcbkUuuvkkkkkkk.',
+    '.......kcbkyxxxkcbbkuvvvkdddddck',
+    '........kkkkkkk.kkkkkkkkkdccccbk',
+    '........k9998k....ktttskkdccccbk',
+    '........k9887k....ktssrkkcbbbbbk',
+    '........k9887k....ktssrk.kkkkkk.',
     '.......k99887k....ktssrsk.......',
     '.......k88777k....ksrrrrk.......',
     '........kkkkk......kkkkk........',
   ],
   outline: 'k',
   head: { x: 15, y: 6 },
-  waist: 20,
+  waist: 23,
   blink: [
     {
-      x: 11,
-      y: 9,
+      x: 10,
+      y: 8,
       pixels: `
-        VVV
-        VVV`,
+        .VV.
+        VVVV
+        .VV.`,
     },
     {
       x: 18,
-      y: 9,
+      y: 8,
       pixels: `
-        VVV
-        VVV`,
+        .VV.
+        VVVV
+        .VV.`,
     },
   ],
   gesture: [
     {
       x: 0,
-      y: 11,
+      y: 2,
       pixels: `
-        ..kkkkk.
-        .k44443k
-        ...3332.
-        ........
-        ..3222..
-        ..kkkkk.
-        k44443..
-        ..3332..
-        ........
-        ........
-        .3222...
-        _kkkkk..
-        k444443.
-        ..33332.
-        ........
-        .32222..
-        _kkkkkk_
-        .______.`,
+        ._____.
+        _kkkkk_
+        ..4443.
+        .......
+        .......
+        .4333..
+        k32222k
+        _kkkk..
+        ..443..
+        .......
+        .433...
+        k3222k.
+        _kkkk_.
+        ..443..
+        .......
+        .433...
+        .3222k.
+        .kkkk..`,
     },
   ],
-  young: { rows: [6, 15, 19, 24, 28], columns: [1, 8, 23, 30] },
-  // Blocks pile up on its shoulders.
+  young: { rows: [6, 14, 19, 24, 28], columns: [3, 9, 22, 28] },
+  // Blocks pile up on its head and shoulder.
   grown: {
     behind: [
       {
-        x: 1,
-        y: 7,
+        x: 9,
+        y: 0,
         pixels: `
-          .kkkk.
-          k9998k
-          k9887k
-          k9887k
-          k8777k`,
+          .kkkkkkkk.
+          k99989998k
+          k98879887k
+          k87778777k`,
       },
       {
         x: 24,
@@ -111,7 +112,7 @@ export const golem: CreatureArt = {
       },
     ],
   },
-  // A glowing core and a golden arm.
+  // A ruby core and a golden arm.
   master: {
     inks: { 4: 'z', 3: 'y', 2: 'x' },
     over: [
@@ -129,7 +130,7 @@ export const golem: CreatureArt = {
     ],
   },
   glints: [
-    { x: 3, y: 4 },
+    { x: 3, y: 25 },
     { x: 25, y: 2 },
   ],
 };

@@ -1,34 +1,34 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A tiny golden hamster with stuffed cheeks, behind a gamepad bigger than itself. */
+/** A tiny golden hamster with stuffed cheeks, behind an unplugged gamepad bigger than itself. */
 export const hamster: CreatureArt = {
   grid: [
     '................................',
     '................................',
     '................................',
     '................................',
-    '................................',
-    '................................',
-    '................................',
-    '................................',
-    '................................',
-    '.........mmm........mmm.........',
-    '........mdddm......mddcm........',
-    '.......mdSSddmmmmmmddttcm.......',
-    '.......mdStddddddddddttcm.......',
-    '........mdddddddddddddcm........',
-    '.......mdddkkddwwddkkdccm.......',
-    '.......mddkwkkdwwdkwkkccm.......',
-    '.......mddkkkkdwwdkkkkdcm.......',
-    '......mwwddkkwwwwwwkkddwfm......',
-    '.....mwwwwwwwwwsswwwwwwwffm.....',
-    '.....mwttwwwwmwmmwmwwwwtsfm.....',
-    '.....mwttwwwwwmwwmwwwwwtsfm.....',
-    '.....mfwmmwwwwwwwwwwwwwfffm.....',
-    '......mmttmwwwwwwwwwwmmffm......',
-    '......kmStmkkkkkkkkkmttmkk......',
-    '.....kPPmmPPPPPPPPPPmStmPPk.....',
-    '....kPPPggPPPPPPPPPPPmmrPPQk....',
+    '............................k.k.',
+    '...........................kzkzk',
+    '...........................kjjik',
+    '...........................kjiik',
+    '............................kHk.',
+    '.........mmm........mmm.....kHk.',
+    '........mdddm......mddcm...kHHk.',
+    '.......mdSSddmmmmmmddttcm..kHk..',
+    '.......mdStddddddddddttcm..kHk..',
+    '........mdddddddddddddcm...kHHk.',
+    '.......mdddkkddwwddkkdccm...kHk.',
+    '.......mddkwkkdwwdkwkkccm...kHHk',
+    '......mmddkkkkdwwdkkkkdcmm...kHk',
+    '.....mwwwddkkwwwwwwkkddwffm..kHk',
+    '.....mwwwwwwwwwsswwwwwwwffm..kHk',
+    '.....mwttwwwwwmwwmwwwwwtsfm..kHk',
+    '.....mwttwwwwwwmmwwwwwwtsfm..kHk',
+    '.....mfwmmwwwwwwwwwwwwwfffm.kHHk',
+    '......mmttmwwwwwwwwwwmmffm..kHk.',
+    '......kmStmkkkkkkkkkmttmkk.kHHk.',
+    '.....kPPmmPPPPPPPPPPmStmPPkHHk..',
+    '....kPPPggPPPPPPPPPPPmmrPPQkk...',
     '...kPPggggggPPPPPPPPvvPP22PQk...',
     '...kPPggggggPhhPhhPPvvPP22PQk...',
     '...kPPPPggPPPPPPPPPPPPyyPPQQk...',
@@ -37,8 +37,8 @@ export const hamster: CreatureArt = {
     '.....kkkkk............kkkkk.....',
   ],
   outline: 'm',
-  head: { x: 15, y: 13 },
-  waist: 26,
+  head: { x: 15, y: 12 },
+  waist: 22,
   blink: [
     {
       x: 10,
@@ -78,8 +78,36 @@ export const hamster: CreatureArt = {
         PmmP
         .Pr.`,
     },
+    {
+      x: 27,
+      y: 4,
+      pixels: `
+        ._._.
+        _k_k_
+        .zkz.
+        ..j..
+        kjiik
+        .....
+        _k...
+        ..Hk.
+        .....
+        ..k_.
+        kH...
+        ...k_
+        .kH..`,
+    },
+    {
+      x: 27,
+      y: 21,
+      pixels: `
+        ._k..
+        ...Hk
+        _k...
+        k.Hk.
+        .Hk..`,
+    },
   ],
-  young: { rows: [12, 18, 20], columns: [4, 14, 17, 27] },
+  young: { rows: [9, 13, 21, 23, 29], columns: [5, 7, 24, 26] },
   // Headphones.
   grown: {
     behind: [
@@ -96,8 +124,8 @@ export const hamster: CreatureArt = {
           .kuv................vuk.
           .ku..................uk.
           kss..................ssk
-          kts..................stk
-          ks....................sk
+          kt....................tk
+          k......................k
           k......................k`,
       },
     ],
@@ -106,7 +134,7 @@ export const hamster: CreatureArt = {
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
     { x: 3, y: 6 },
-    { x: 28, y: 4 },
-    { x: 29, y: 22 },
+    { x: 26, y: 3 },
+    { x: 17, y: 4 },
   ],
 };

@@ -20,13 +20,13 @@ export const hedgehog: CreatureArt = {
     '.......mpfeonfeonlpoononmmlpm...',
     '.......mffffffffeplpnnlpppom....',
     '......mfffffffffflttplpponm.....',
-    '......mwkfffkkfffltspnoonnmmm...',
-    '..mm.mfkkffkwkkffeppponnnlppomm.',
-    '.mkkmffkkffkkkkffeeoonnlpnoonnnm',
-    '.mkkffffffffkkfffeennnnpponnnmm.',
-    '..mfffmffmffffftteenlpnoonnnm...',
-    '...meeemmffffffffeenpponnlpoomm.',
-    '....mmmefwwwwwfffeenoonnnoonnnom',
+    '......mfffkkfffffltspnoonnmmm...',
+    '..mm.mfffkwkkffffeppponnnlppomm.',
+    '.mkkmffffkkkkffffeeoonnlpnoonnnm',
+    '.mkkffffffkkfffffeennnnpponnnmm.',
+    '..mffffffffffttffeenlpnoonnnm...',
+    '...meemffmfffffffeenpponnlpoomm.',
+    '....mmmmmwwwwwfffeenoonnnoonnnom',
     '....kkkkkkkkwmmmfeennnnponnnnmm.',
     '...kPPPPPPPPmffemeennnnoonnnm...',
     '..kPPgPPPPrPmfeemennnnnnnnonnm..',
@@ -41,12 +41,12 @@ export const hedgehog: CreatureArt = {
   waist: 26,
   blink: [
     {
-      x: 7,
+      x: 9,
       y: 17,
       pixels: `
-        ff...ff.
-        ff..ffff
-        .....ff.`,
+        .ff.
+        ffff
+        .ff.`,
     },
   ],
   gesture: [
@@ -61,7 +61,7 @@ export const hedgehog: CreatureArt = {
         .kee.`,
     },
   ],
-  young: { rows: [8, 9, 10, 12, 16], columns: [4, 23, 27, 29] },
+  young: { rows: [8, 10, 12, 16, 25], columns: [4, 23, 27, 29] },
   // An apple is stuck on its spines.
   grown: {
     behind: [

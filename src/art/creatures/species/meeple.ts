@@ -1,53 +1,60 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A red wooden meeple with a thick cut side, waving one arm. */
+/** A chunky red wooden meeple with a thick cut side, waving one arm. */
 export const meeple: CreatureArt = {
   grid: [
     '................................',
     '................................',
     '............qqqqqqq.............',
-    '...........qttttssrqq...........',
-    '..........qttSStsssrrq..........',
-    '.........qttSStsssssrrq.........',
-    '........qtttttsssssssrrq........',
-    '........qttskssssksssrrq........',
-    '........qtskwksskwkssrrq........',
-    '........qtskkksskkkssrrq........',
-    '........qsskkksskkkssrrq........',
-    '........qsttsqssqsttsrrq........',
-    '.........qssssqqssssrrq.........',
-    '.......qqqssssssssssrrqqq.......',
-    '....qqqtttssssssssssssssrqqqq...',
-    '...qttttsssssssssssssssssssrrq..',
-    '..qttsssssssssssssssssssssssrrq.',
-    '.qttsssssssssssssssssssssssssrrq',
-    '.qsssssssssssssssssssssssssssrrq',
+    '..........qqtttttrrqq...........',
+    '.........qttSSssssrrrq..........',
+    '........qttSSssssssrrrq.........',
+    '.......qtttssssssssssrrq........',
+    '.......qttkkssssskkssrrq........',
+    '.......qtkwkkssskwkksrrq........',
+    '.......qtkkkkssskkkksrrq........',
+    '.......qsskkssssskkssrrq........',
+    '.......qsttssqsqssttsrrq........',
+    '.......qssssssqssssssrrq........',
+    '........qsssssssssssrrq.........',
+    '......qqqqsssssssssrrrqqq.......',
+    '...qqqttttssssssssssssttrqqq....',
+    '..qtttssssssssssssssssssstrrqq..',
+    '.qttsssssssssssssssssssssssrrrq.',
+    '.qtsssssssssssssssssssssssssrrq.',
+    '.qssssssssssssssssssssssssssrrq.',
     '..qrrrrrsssssssssssssrrrrrrrrrq.',
-    '...qqqqqqssssssssssssrrqqqqqqq..',
-    '.......qtssssssssssssrrq........',
-    '.......qtsssssssssssssrrq.......',
-    '......qtsssssssssssssssrrq......',
-    '......qssssssssssssssssrrq......',
-    '.....qtsssssssrrssssssssrrq.....',
-    '.....qsssssssrrqqsssssssrrq.....',
-    '....qtssssssrrq..qsssssssrrq....',
-    '....qsssssssrrq..qsssssssrrq....',
-    '....qssssssrrq....qssssssrrq....',
-    '....qrrrrrrrrq....qrrrrrrrrq....',
-    '.....qqqqqqqq......qqqqqqqq.....',
+    '...qrrrrssssssssssssrrrrrrrrrq..',
+    '....qqqqtssssssssssssrrqqqqqq...',
+    '......qtsssssssssssssrrrq.......',
+    '......qtssssssssssssssrrq.......',
+    '.....qtsssssssssssssssrrrq......',
+    '.....qtssssssrrrsssssssrrq......',
+    '....qtssssssrrrqsssssssrrrq.....',
+    '....qtsssssrrrq.qsssssssrrq.....',
+    '....qssssssrrq...qssssssrrq.....',
+    '....qrrrrrrrrq...qrrrrrrrrq.....',
+    '.....qqqqqqqq.....qqqqqqqq......',
   ],
   outline: 'q',
-  head: { x: 15, y: 4 },
-  waist: 25,
+  head: { x: 14, y: 5 },
+  waist: 23,
   blink: [
     {
-      x: 11,
+      x: 9,
       y: 7,
       pixels: `
-        .s....s.
-        sss..sss
-        ........
-        sss..sss`,
+        .ss.
+        ssss
+        .ss.`,
+    },
+    {
+      x: 16,
+      y: 7,
+      pixels: `
+        .ss.
+        ssss
+        .ss.`,
     },
   ],
   gesture: [
@@ -55,84 +62,85 @@ export const meeple: CreatureArt = {
       x: 23,
       y: 9,
       pixels: `
-        .....qqq.
-        ....qtsrq
-        ..qqtssrq
-        qqttsssrq
-        ttsssssrq
-        .sssssrrq
-        ....ssrq.
-        ....r.q_.
-        ..rrrq___
-        rrqqq____
-        qq______.
-        .______..`,
+        ....qqq..
+        ...qtsrq.
+        ..qtssrrq
+        .qtsssrrq
+        qtssssrrq
+        tssssrrrq
+        sssssrrq.
+        ..ss.r...
+        ...r..q_.
+        ..rrrq__.
+        rrrqq___.
+        .qq_____.
+        q______..
+        ._____...`,
     },
   ],
-  young: { rows: [6, 17, 21, 23, 28], columns: [3, 5, 24, 26] },
+  young: { rows: [14, 20, 22, 24, 27], columns: [5, 9, 21, 25] },
   // A blue cape.
   grown: {
     behind: [
       {
-        x: 2,
-        y: 21,
+        x: 1,
+        y: 20,
         pixels: `
-          .Buuv
-          .Buuv
-          .Bvv.
-          Buvv.
-          Bvv..
-          Bvv..
-          Bv...
-          .B...`,
-      },
-      {
-        x: 15,
-        y: 27,
-        pixels: `
-          vv
-          BB`,
+          B....
+          Bu...
+          Buv..
+          Buvvv
+          Bvvvv
+          Bvvv.
+          BvvB.
+          .BB..`,
       },
       {
         x: 24,
         y: 19,
         pixels: `
-          .BB..
-          vvB..
-          vvBB.
-          .vBB.
-          ..vB.
-          ..vBB
-          ...BB
-          ...BB
-          ....B
-          ....B`,
+          ....B.
+          ..vvBB
+          vvvvBB
+          vvvvBB
+          .vvvBB
+          .vvvBB
+          ..vvBB
+          ..vBBB
+          ....BB`,
+      },
+    ],
+    over: [
+      {
+        x: 7,
+        y: 14,
+        pixels: `
+          .BBBBBBBBBBBBB.
+          BuuvvvvzyvvvvvB
+          .BBBBBBBBBBBBB.`,
       },
     ],
   },
-  // A champion's sash and medal.
+  // A champion's medal.
   master: {
-    inks: { P: 'z', Q: 'y' },
     over: [
       {
-        x: 10,
-        y: 15,
+        x: 11,
+        y: 17,
         pixels: `
-          ww......ww
-          .ww....ww.
-          ..ww..ww..
-          ...wqqw...
-          ...qzyq...
-          ..qzwyyq..
-          ..qzyyxq..
-          ...qxxq...
-          ....qq....`,
+          ww...ww
+          .ww.ww.
+          ..qqq..
+          .qzzyq.
+          qzwzyyq
+          qzzyyxq
+          .qyxxq.
+          ..qqq..`,
       },
     ],
   },
   glints: [
     { x: 3, y: 6 },
     { x: 28, y: 4 },
-    { x: 9, y: 2 },
   ],
 };

@@ -3,118 +3,116 @@ import type { CreatureArt } from '../creatureArt';
 /** An oak chest with its lid thrown open like a jaw, tongue lolling to the floor. */
 export const mimic: CreatureArt = {
   grid: [
-    '................................',
-    '................................',
-    '................................',
-    '.......kkk......................',
-    '......klzykkkkk.................',
-    '.....klpzylkkllkkkkk............',
-    '....klppzykzzkplllllkkkkk.......',
-    '....kpppzkzzkzkppppkkpppyk......',
-    '....kooozkzzkzkpppkzzkpoyxk.....',
-    '....knnnzykkokoookzkzzkoyxok....',
-    '....kzzzzznnnnnookzkzzkoyxonk...',
-    '.....kkkkkzzzzynnnknkkooyxonk...',
-    '....kwwfkwkkkkkyyyyynnnnyxnnk...',
-    '....kwwfkkwfqwwkkkkkyyyyyxnnk...',
-    '.....kwk.kwfqqwfqwwfkkkkkyyxk...',
-    '......k...kqqqqqqqwqqwfqqkkkk...',
-    '..........kqqqqqqqqqqqqqqqqqk...',
-    '.......qqqqqqqqqqqqqqqqqqqqqk...',
-    '.....qqsssssrqqwqqqwqqqwqqqqk...',
-    '....qsstttsssrqwfqwwfqwwfqqqk...',
-    '...qsttssrrrrqkkkkkkkkkkkkkkk...',
-    '..qstsssrrqqqzzzyyyyyyyyyyyxk...',
-    '..qstsrsrqxxxxxxxxxxxxxxxxxxk...',
-    '..qsssrsrqppppppppkkkkpppyxok...',
-    '..qsssrsrqoooooookzzyxkooyxnk...',
-    '.qsssrssrqnnnnnnnkykkxknnyxmk...',
-    '.qssssrrqyppppppokyykxkooyxnk...',
-    '..qrrrqqzyooooooookxxkooonxnk...',
-    '...qqqkzzyyyyyyxxxxxxxxxxyxxk...',
-    '......kkkkkkkkkkkkkkkkkkkkkkk...',
-    '......kyyxxk...........kxxyyk...',
-    '.......kkkk.............kkkk....',
+    '.........kkkk...................',
+    '........kzzllkkk................',
+    '.......kzzylllllkkk.............',
+    '......kzzyppkkkllllkkk..........',
+    '......kzyppkwwzkppplllkkkk......',
+    '.....kzzyppkwkkkppppppplllkk....',
+    '.....kzyoppkzkkkppppkkkppzyxk...',
+    '.....kzyooookkkppppkwwzkppzyxk..',
+    '.....kzzzzoooopppppkkkzkoozyxk..',
+    '......kxyzzzzooooppkkkzkoozyxk..',
+    '......kwwwxyzzzzooookkkonnzyxk..',
+    '......kwwfkkkxyzzzznnnnnnnzyxk..',
+    '.......kfk.kwwwkxyzzzznnnnyyxk..',
+    '........k..kwwfkkkkxyyyyynyxxk..',
+    '............kfk.kwwwkkxyyyyxxk..',
+    '.............k...kfqqqkkkkkkkk..',
+    '..................kkqqwwfqqqqk..',
+    '............qqqqqqqqqqqfqqqqqk..',
+    '........qqqqssssssssrqqqqqqqqk..',
+    '.....qqqsssttttssssrrqqwqqqwqk..',
+    '....qsstttsssrrrrrrrqqwwfqwwfk..',
+    '...qsttssrrrqqqqqqqqkkkkkkkkkk..',
+    '..qstsssrrqqzzzzzzyyyyyyyyyyxk..',
+    '..qstsrsrqxxxxxxxkkkkkxxxxxxxk..',
+    '..qsssrsrqyppppppkzzykpppppyxk..',
+    '..qsssrsrqyooooookykxkoooooyxk..',
+    '.qsssrssrqynnnnnnkyxxknnnnnyxk..',
+    '.qssssrrqzyoooooookkkooooooyxk..',
+    '..qrrrqqkzzyyyyyyxxxxxxxxxyxxk..',
+    '...qqq..kkkkkkkkkkkkkkkkkkkkkk..',
+    '........kyyxxk..........kxxyyk..',
+    '.........kkkk............kkkk...',
   ],
   outline: 'k',
-  head: { x: 15, y: 6 },
-  waist: 16,
+  head: { x: 17, y: 3 },
+  waist: 21,
   blink: [
     {
-      x: 9,
-      y: 5,
+      x: 11,
+      y: 3,
       pixels: `
-        ..ll..........
-        .pppp.........
-        yppppp....pl..
-        ykk.ko...pppp.
-        .oo.o...oooppo
-        ........ok.kko
-        .........n.oo.`,
+        .ppp.
+        ppppp
+        .ppp.
+        pk..p
+        .ppp.`,
+    },
+    {
+      x: 19,
+      y: 6,
+      pixels: `
+        .ppp.
+        ppppp
+        .ppp.
+        p..ko
+        .ooo.`,
     },
   ],
   gesture: [
     {
       x: 1,
-      y: 25,
+      y: 26,
       pixels: `
-        _q..sr
-        _q...s
-        ._q..r
-        .._..q`,
+        _q..sr...
+        _q....srq
+        ..ssssrq.
+        ...rrrq..
+        ...qqq...`,
     },
   ],
-  young: { rows: [4, 15, 18, 30], columns: [3, 15, 16, 23] },
+  young: { rows: [15, 16, 17, 27], columns: [4, 7, 24, 25] },
   // Horns on the lid and a mouthful of coins.
   grown: {
     behind: [
       {
-        x: 6,
+        x: 20,
         y: 0,
         pixels: `
-          .k...
-          kwk..
-          kwfk.
-          k...k`,
+          ..k.
+          .kwk
+          kwfk
+          ..fk`,
       },
       {
-        x: 22,
+        x: 27,
         y: 2,
         pixels: `
-          ...k.
-          ..kwk
-          .kwfk
-          kwffk
-          ...ek`,
+          ..k.
+          .kwk
+          kwfk
+          .ffk
+          ..ek`,
       },
     ],
     over: [
       {
-        x: 19,
-        y: 16,
+        x: 21,
+        y: 18,
         pixels: `
-          ..zy.....
-          .zyyx.zy.
-          zyxzyzyyx`,
+          ....zy..
+          .zyzyxzy
+          zyxzyzyx`,
       },
     ],
   },
-  // Rubies and a royal blue finish.
-  master: {
-    over: [
-      {
-        x: 14,
-        y: 6,
-        pixels: `
-          ktsk
-          .srk
-          .kk.`,
-      },
-    ],
-  },
+  // A royal blue finish.
+  master: { inks: { p: 'u', o: 'v', n: 'B', l: 'U' } },
   glints: [
-    { x: 2, y: 5 },
-    { x: 29, y: 4 },
-    { x: 20, y: 3 },
+    { x: 2, y: 6 },
+    { x: 26, y: 2 },
+    { x: 7, y: 16 },
   ],
 };

@@ -22,10 +22,10 @@ export const mushroom: CreatureArt = {
     '...qqqqqmeeeeeeeeeeeemqqqqq.....',
     '........mfffffffffffem..........',
     '........mwwwwwwwwwwwfm..........',
-    '.......mwwwkwwwwwwkwffm.mmm.....',
-    '.......mwwkwkwwwwkwkffmmlppm....',
-    '.....mmmwwkkkwwwwkkkfmmlmmmpm...',
-    '....mwwfwwkkkwwwwkkkmwwfmmmpm...',
+    '.......mwwkkwwwwwwkkffm.mmm.....',
+    '.......mwkwkkwwwwkwkkfmmlppm....',
+    '.....mmmwkkkkwwwwkkkkmmlmmmpm...',
+    '....mwwfwwkkwwwwwwkkmwwfmmmpm...',
     '....mffewttwwmwwmwwttmlmmmmmpm..',
     '.....mmmwwwwwwmmwwwwfms8s3s8om..',
     '.......mwwwwwwwwwwwwmlllpppppom.',
@@ -38,25 +38,23 @@ export const mushroom: CreatureArt = {
   ],
   outline: 'm',
   head: { x: 15, y: 4 },
-  waist: 26,
+  waist: 27,
   blink: [
     {
-      x: 10,
+      x: 9,
       y: 19,
       pixels: `
-        .w.
-        w.w
-        ...
-        www`,
+        .ww.
+        w.ww
+        .ww.`,
     },
     {
       x: 17,
       y: 19,
       pixels: `
-        .w.
-        w.w
-        ...
-        www`,
+        .ww.
+        w.wf
+        .ww.`,
     },
   ],
   gesture: [
@@ -72,7 +70,7 @@ export const mushroom: CreatureArt = {
         .__.`,
     },
   ],
-  young: { rows: [6, 10, 12, 18, 30], columns: [3, 13, 16, 26] },
+  young: { rows: [6, 8, 12, 17, 26], columns: [4, 6, 24, 27] },
   // Two toadstools sprout from the cap.
   grown: {
     behind: [
@@ -102,7 +100,7 @@ export const mushroom: CreatureArt = {
     ],
   },
   // The spots shine gold.
-  master: {},
+  master: { inks: { P: 'z', Q: 'y' } },
   glints: [
     { x: 2, y: 19 },
     { x: 29, y: 7 },

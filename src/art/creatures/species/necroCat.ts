@@ -16,13 +16,13 @@ export const necroCat: CreatureArt = {
     '...k98888wwwwwwwwwf88877k14441..',
     '...k988wwwwwwwwwwwwwf877k145431.',
     '...k98wwkkkwwwwwwkkkff87k455531.',
-    '..k998wk54kkwwwwkk45kf877k55531.',
-    '..k988wk44kkwwwwkk44kf877k3331..',
-    '..k888wkkkkkwwwwkkkkkf877k111...',
+    '..k998wk544kwwwwk445kf877k55531.',
+    '..k988wk4k4kwwwwk4k4kf877k3331..',
+    '..k888wk3k3kwwwwk3k3kf877k111...',
     '..k8888fkkkwwwwwwkkkf8877k87k...',
-    '..k788888fwwwkkwfff888777k877k..',
+    '..k788888fwwwsswfff888777k877k..',
     '...k788888wwwwwwff888777k.k77k..',
-    '....k77888f6f66f6f87777k..k77k..',
+    '....k77888f7f77f7f87777k..k77k..',
     '.....kk77777777777777kk...k77k..',
     '.......kkkkkkkkkkkkkk.....k77k..',
     '.......k8877wwww7776k....k877k..',
@@ -38,7 +38,7 @@ export const necroCat: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 13, y: 9 },
-  waist: 28,
+  waist: 26,
   blink: [
     {
       x: 7,
@@ -47,7 +47,7 @@ export const necroCat: CreatureArt = {
         .www.
         wwwww
         .www.
-        w...w
+        wk.kw
         .fww.`,
     },
     {
@@ -57,7 +57,7 @@ export const necroCat: CreatureArt = {
         .www.
         wwwwf
         .www.
-        w...f
+        wk.kf
         .fff.`,
     },
   ],
@@ -73,7 +73,7 @@ export const necroCat: CreatureArt = {
         4.....`,
     },
   ],
-  young: { rows: [4, 6, 10, 22, 26], columns: [4, 12, 15, 23] },
+  young: { rows: [7, 17, 23, 25, 27], columns: [5, 13, 14, 22] },
   // A second tail.
   grown: {
     behind: [
@@ -103,6 +103,7 @@ export const necroCat: CreatureArt = {
   },
   // A gold collar, and the fire burns gold.
   master: {
+    inks: { 4: 'z', 3: 'y', 5: 'w', 1: 'a' },
     over: [
       {
         x: 9,

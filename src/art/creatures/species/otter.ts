@@ -1,6 +1,6 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A long otter afloat on its back, gamepad on its tummy and feet in the air. */
+/** A sleek otter afloat on its back, gamepad on its tummy and feet in the air. */
 export const otter: CreatureArt = {
   grid: [
     '................................',
@@ -11,76 +11,81 @@ export const otter: CreatureArt = {
     '................................',
     '................................',
     '................................',
-    '................................',
-    '................................',
-    '.mm..........mm.................',
-    'mppm.mmmmmm.monm................',
-    'mpnpmpppppnmonnm................',
-    '.mpoppppooooonm.................',
-    '.mpoopooooooonm.................',
-    'mppwkkoooowkknnm..............m.',
-    'mppkkkooookkknnm.......mmm...mnm',
-    'mpokkkooookkknnm......mnonm.monm',
-    'mpoofffkkfffonkkkkkkkkmntnm.monm',
-    'mottfffffffftkPPPPPPPPkooom.monm',
-    'meffffmffmffkPPgPPPPrPPkoommoonm',
-    '.meffffmmffekPgggPPvP2Pkoommoonm',
-    '..meeeeeeeemmmmgQQQQyQQkoomooonm',
-    '...mmmmmmmmooppmkkkkQQQkmmmooonm',
-    '....mpooooomooomlllokkkoonnmonm.',
-    '....mpoooooommmoooooooooonnmnm..',
-    '.....mnooooooooooooooooonnnmm...',
-    '..BBB.mBBBBooBBBBBooBBBBnnBBB...',
-    '.BUUuBBUUuuBBUUUuuBBUUuuBBUUuBB.',
+    '.....mmmmmmmm...................',
+    '...mmllllllpomm.................',
+    '.mmlllllllppppomm...............',
+    'mpplllppppppppponm..............',
+    'mnplpppppppppppnnm..............',
+    '.mlpkkppppppkkoom............m..',
+    '.mlkwkkppppkwkkom...........mnm.',
+    'mllkkkkppppkkkkoom..........monm',
+    'mlppkkppppppkkpoom..........monm',
+    'mppppfffkkfffppoom..........monm',
+    'mottffffffffffssom.....mmm.moonm',
+    '.mfffffmffmfffeemmmmm.mppommoonm',
+    '.meeffffmmffeeeemfffempttommoonm',
+    '..mmeeeeeeeeeekkkkkkkkpttomooonm',
+    '...mmmmmmmmmmkPPPPPPPPkooomooonm',
+    '...mpooomppoomPgPPPPrPPkommooonm',
+    '...mpoooomooomgggPPvP2Pkmnmonnm.',
+    '....mnoooommmQPgQQQQyQQknnmnmm..',
+    '.....mnoooookQQQkkkkQQQknnmm....',
+    '..BBB.mnnnnnnkkknnnnkkknmmBBB...',
+    '.BUUuBBUUuummUUUuummUUuuBBUUuBB.',
     'BUuuuuUuuuuuUuuuuuuUuuuuuUuuuuvB',
-    '.BvvuvvvvuuvvvvuuvvvvvuuvvvvvvB.',
-    '..BBBBBBBBBBBBBBBBBBBBBBBBBBBB..',
+    '.BBvuvvvvuuvvvvuuvvvvvuuvvvvvBB.',
+    '...BBBBBBBBBBBBBBBBBBBBBBBBBB...',
   ],
   outline: 'm',
-  head: { x: 7, y: 12 },
-  waist: 26,
+  head: { x: 9, y: 10 },
+  waist: 28,
   blink: [
     {
       x: 3,
-      y: 15,
+      y: 13,
       pixels: `
-        ooo
-        ooo`,
+        .pp.
+        pppp
+        .pp.`,
     },
     {
-      x: 10,
-      y: 15,
+      x: 11,
+      y: 13,
       pixels: `
-        ooo
-        ooo`,
+        .pp.
+        pppp
+        .pp.`,
     },
   ],
   gesture: [
     {
-      x: 22,
-      y: 15,
+      x: 21,
+      y: 13,
       pixels: `
-        .mmm...._.
-        mnonm.._m_
-        ..t..._m..
-        .ooo......
-        .m........
-        ....._m...
-        ..........
-        ..mm.m....
-        ..on......
-        .......onm
-        ......onm.
-        ......nm..`,
+        ........_..
+        ......._m_.
+        ........nm_
+        ...........
+        ..mmm......
+        .mppom_m...
+        mptt.......
+        ...........
+        .moo..m....
+        ....m......
+        ...mn......
+        ...n...oonm
+        ......onnm.
+        ......nmm..
+        .....mm....`,
     },
   ],
-  young: { rows: [13, 14, 20], columns: [8, 17, 18, 21] },
+  young: { rows: [10, 12, 21, 27], columns: [17, 23, 25, 27] },
   // A pink scallop and a frond of kelp.
   grown: {
     behind: [
       {
-        x: 15,
-        y: 7,
+        x: 20,
+        y: 4,
         pixels: `
           ..1...
           .141..
@@ -92,7 +97,11 @@ export const otter: CreatureArt = {
           1431..
           .1321.
           .1321.
-          .1321.`,
+          .1321.
+          .1321.
+          .1321.
+          .1321.
+          ..1...`,
       },
     ],
     over: [
@@ -113,6 +122,6 @@ export const otter: CreatureArt = {
   glints: [
     { x: 3, y: 6 },
     { x: 28, y: 4 },
-    { x: 28, y: 14 },
+    { x: 18, y: 9 },
   ],
 };

@@ -1,122 +1,136 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A barrel-round brown owl with ear tufts and saucer eyes, playing on top of two rule books. */
+/** A barrel-round brown owl with ear tufts and saucer eyes, playing on top of a rule book. */
 export const owl: CreatureArt = {
   grid: [
     '................................',
     '................................',
-    '......mm................mm......',
-    '.....mppmm............mmonm.....',
-    '.....mppppm..........mooonm.....',
-    '......mpoppmmmmmmmmmmooonm......',
-    '......mpoooppppllppooooonm......',
-    '......mpoooopppooooooooonm......',
-    '.....mpplllllloppollllllnnm.....',
-    '.....mpfwwwwwwloolwwwwwwlnm.....',
-    '....mpplwyyyywwllwwyyyywlnnm....',
-    '....mpplywkkkywllwykkkwylnnm....',
-    '....mpolykkkkywmmwykkkkylnnm....',
-    '....mpolykkkkymzymykkkkylnnm....',
-    '....mpolwyyyywmzymwyyyywlnnm....',
-    '....mmmolwwwwwmyxmwwwwwlommm....',
-    '...mpppmollllllmmllllllomponm...',
-    '..mpooomoooffffffffffooompoonm..',
-    '..mpooonmofkkkkkkkkkkfompooonm..',
-    '..mpoooonmmPPPPPPPPPPmmpoooonm..',
-    '...mnoooooomgPPPPPPrmlpoooonm...',
-    '....mnooooomggPQQPvPmooooonm....',
-    '.....mnnnnmPgPPPPPPyPmnnnnm.....',
-    '.....mmmmmQQQQkkkkQQQQmmmmm.....',
-    '......mnookQQkfeefkQQknnnm......',
-    '.......mnnmmmmeeeemmmmnnm.......',
-    '........mmyyyymmmmyyyymm........',
-    '.....kkkkmymyxmkkmxymymkkkk.....',
-    '....kuuuuumummuuuummumuuuuuk....',
-    '....kvvffffffffffffffffffek.....',
-    '....kvvvvvvvvvvvvvvvvvvvvvvk....',
-    '.....kkkkkkkkkkkkkkkkkkkkkk.....',
+    '.....mm..................mm.....',
+    '....mllmm..............mmpom....',
+    '.....mlllmm..........mmppom.....',
+    '.....mlplllmmmmmmmmmmppppom.....',
+    '......mlppllpppppppoppppom......',
+    '......mlpppplppoooopppppom......',
+    '.....mllpwwwwpoooopwwwwpoom.....',
+    '.....mllwwwwwwpoopwwwwwwpom.....',
+    '....mllwwkkkwwwppwwwkkkwwoom....',
+    '....mllwkwwkkwwwwwwkwwkkwoom....',
+    '....mlpwkwkkkwwwwwwkwkkkwoom....',
+    '....mlpwkkkykwwdcwwkkkykwoom....',
+    '....mlpwwkkkwwwdcwwwkkkwwoom....',
+    '....moppwwwwwwwbbwwwwwwwooom....',
+    '.....mmppffffffppffffffpoom.....',
+    '....mppmppppllllllllppppomm.....',
+    '...mpoonmplkkkkkkkkkklppmpnm....',
+    '...mpooonmkPPPPPPPPPPklmpoonm...',
+    '....mnooonmPgPPPPPPrPPmpooonm...',
+    '.....mnnnnmgggPQQPvP2mpooonm....',
+    '......mmmmPPgPPPPPPyPmnnnnm.....',
+    '.......mokQQQQkkkkQQQQmmmm......',
+    '........mokQQkollokQQkom........',
+    '.........mommmoooommmom.........',
+    '..........myyymmmmyyym..........',
+    '...kkkkkkkmyxymkkmyxymkkkkkkk...',
+    '..kuuuuuuuummmuuuummmuuuuuuuuk..',
+    '..kvvwwwwwwwwwwwwwwwwwwffffek...',
+    '..kvvvvvvvvvvvvvvvvvvvvvvvvvvk..',
+    '...kkkkkkkkkkkkkkkkkkkkkkkkkk...',
   ],
   outline: 'm',
   head: { x: 15, y: 7 },
-  waist: 20,
+  waist: 16,
   blink: [
     {
       x: 8,
       y: 10,
       pixels: `
-        .wwww.
-        w.wwww
-        kwwwwk
-        w....w
-        .wwww.`,
+        .www.
+        w..ww
+        ..ww.
+        w..kw
+        .www.`,
     },
     {
-      x: 18,
+      x: 19,
       y: 10,
       pixels: `
-        .wwww.
-        wwww.w
-        kwwwwk
-        w....w
-        .wwww.`,
+        .www.
+        w..ww
+        ..ww.
+        w..kw
+        .www.`,
     },
   ],
   gesture: [
     {
-      x: 2,
-      y: 14,
+      x: 3,
+      y: 15,
       pixels: `
-        ...mm.....
-        .mpppm....
-        mpooo.....
-        .....nm...
-        .....onmm.
-        _mn...ooom
-        ._mn......
-        ...mnnnnmg
-        ....mmmmP.
-        ....nook..`,
+        ..mm....
+        .mppm...
+        mpoonm..
+        ....onm.
+        _mn..onm
+        ._mnnn..
+        .._mmmmP
+        ....opk.`,
     },
   ],
-  young: { rows: [3, 6, 9, 24, 26], columns: [3, 14, 17, 28] },
-  // Longer tufts and a third book's ribbon.
+  young: { rows: [6, 7, 17, 25], columns: [3, 6, 25, 28] },
+  // Longer tufts and snowy brows.
   grown: {
     behind: [
       {
-        x: 2,
+        x: 1,
         y: 0,
         pixels: `
-          .m..
-          mlm.
-          mllm
-          .ml.
-          .ml.
-          ..mp
-          ...m`,
+          .m...
+          mlm..
+          mllm.
+          .ml..
+          .mlp.
+          ..mp.
+          ...mm`,
       },
       {
         x: 26,
         y: 0,
         pixels: `
-          ..m.
-          .mlm
-          mllm
-          .lm.
-          .lm.
-          pm..
-          m...`,
+          ...m.
+          ..mlm
+          .mllm
+          ..lm.
+          .plm.
+          .pm..
+          mm...`,
       },
     ],
     over: [
-      { x: 9, y: 8, pixels: 'ww' },
-      { x: 21, y: 8, pixels: 'ww' },
+      {
+        x: 7,
+        y: 6,
+        pixels: `
+          mmm....
+          wwwmmm.
+          mm....m
+          ..mmmm.`,
+      },
+      {
+        x: 18,
+        y: 6,
+        pixels: `
+          ....mmm
+          .mmmwww
+          m....mm
+          .mmmm..`,
+      },
     ],
   },
   // A golden gamepad.
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
-    { x: 2, y: 7 },
-    { x: 29, y: 7 },
+    { x: 2, y: 8 },
+    { x: 29, y: 8 },
     { x: 29, y: 23 },
   ],
 };

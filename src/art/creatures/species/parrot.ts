@@ -37,8 +37,8 @@ export const parrot: CreatureArt = {
     '.............mmmmmmm............',
   ],
   outline: 'k',
-  head: { x: 13, y: 6 },
-  waist: 26,
+  head: { x: 13, y: 5 },
+  waist: 27,
   blink: [
     {
       x: 10,
@@ -69,20 +69,20 @@ export const parrot: CreatureArt = {
         .......om..`,
     },
   ],
-  young: { rows: [5, 15, 18, 25, 27], columns: [9, 21, 25, 28] },
+  young: { rows: [5, 13, 15, 25, 26], columns: [8, 16, 19, 24] },
   // A tall crest and a longer tail.
   grown: {
     behind: [
       {
-        x: 13,
+        x: 12,
         y: 0,
         pixels: `
           .kk..kk...
           kzykkzykk.
           kzyyzyyuvk
-          ...yyyuuvk
-          ....kuvvk.
-          .....kkk..`,
+          ....yyuuvk
+          .....uvvk.
+          ......kk..`,
       },
       {
         x: 24,

@@ -1,31 +1,31 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A pear-shaped navy penguin that waves its gamepad in one flipper. */
+/** A pear-shaped navy penguin that holds its gamepad out in one flipper and flaps the other. */
 export const penguin: CreatureArt = {
   grid: [
-    '................................',
-    '................................',
-    '................................',
-    '..........kkkkkkkk..............',
+    '.............k.k................',
+    '............kukuk...............',
+    '...........kuuvvk...............',
+    '..........kkkvvkkk..............',
     '........kkuuuuuuuBkk............',
     '.......kuuuuuuuuvvvBk...........',
     '......kuuuuvvvvvvvvvBk..........',
-    '......kuuvvvvvvvvvvvBkkkkkkkkk..',
-    '.....kuuvwwwvvvvwwwvvkPPPPPPPPk.',
-    '.....kuuwkkwwvvwwkkwkPPgPPPPrPPk',
-    '.....kuwkwkkwwwwkwkkkPgggPPvP2Pk',
-    '.....kuwkkkkwwwwkkkkkQPgQQQQyQQk',
-    '.....kuwwkkwwwwwwkkwkQQQkvvkQQQk',
-    '.....kuwttwwdddcwwttfkkkkvBkkkk.',
-    '.....kuvwwwwwcbwwwwwBBkkvvk.....',
-    '.....kuvvwwwwwwwwwwvvBkvvBk.....',
-    '...kkuuvvwwwwwwwwwwvvBBkvBk.....',
-    '..kvkuvvwwwwwwwwwwwwvBBkBk......',
-    '.kvvkvvwwwwwwwwwwwwwwvBkk.......',
-    'kvvkuvvwwwwwwwwwwwwwwvBBk.......',
-    'kvvkvvvwwwwwwwwwwwwwwvBBk.......',
-    'kvBkvvvwwwwwwwwwwwwwwvBBk.......',
-    '.kkkvvvwwwwwwwwwwwwwwvBBk.......',
+    '......kuuvvvvvvvvvvvBk..........',
+    '.....kuuvwwwvvvvwwwvvBk.........',
+    '.....kuuwkkwwvvwwkkwvBk.........',
+    '.k...kuwkwkkwwwwkwkkwBk.........',
+    'kuk..kuwkkkkwwwwkkkkfBk.........',
+    'kuvk.kuwwkkwwwwwwkkwfBk.........',
+    'kuvvkkuwttwwdddcwwttfBkkkkkkkk..',
+    '.kvvvkuvwwwwwcbwwwwwBkPPPPPPPPk.',
+    '.kvvvvuvvwwwwwwwwwwvkPPgPPPPrPPk',
+    '..kvvuuvvwwwwwwwwwwvkPgggPPvP2Pk',
+    '...kvuvvwwwwwwwwwwwwkQPgQQQQyQQk',
+    '....kvvwwwwwwwwwwwwwkQQQkkkkQQQk',
+    '...kuvvwwwwwwwwwwwwwwkkkkkk.kkk.',
+    '...kvvvwwwwwwwwwwwwwwvvvvvBk....',
+    '...kvvvwwwwwwwwwwwwwwvvvvBk.....',
+    '...kvvvwwwwwwwwwwwwwwvvBkk......',
     '...kvvvwwwwwwwwwwwwwwvBBk.......',
     '...kBvvwwwwwwwwwwwwwwBBBk.......',
     '....kvvwwwwwwwwwwwwwwBBk........',
@@ -38,7 +38,7 @@ export const penguin: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 13, y: 5 },
-  waist: 23,
+  waist: 25,
   blink: [
     {
       x: 8,
@@ -60,53 +60,55 @@ export const penguin: CreatureArt = {
   gesture: [
     {
       x: 0,
-      y: 15,
+      y: 10,
       pixels: `
-        ...kk
-        ..kv.
-        .kv..
-        kv...
-        .....
-        ..B..
-        _kk..
-        .__..`,
+        ._....
+        ___...
+        _k__..
+        ..k__.
+        ku.k_.
+        ku..kk
+        .kv...
+        .kvv..
+        ..kvv.`,
     },
     {
       x: 20,
-      y: 6,
+      y: 12,
       pixels: `
-        ..kkkkkkkk..
-        ..PPPPPPPPk.
+        ...kkkkkkk..
+        .kPPPPPPPPk.
         kP.g....r.Pk
         ..g.g..vP2..
         .QP.QQQQyQQ.
         ..QQkkkkQ...
-        fkkk....kkk_
-        .B._....___.`,
+        wkkk____kkk_
+        .vBB....___.`,
     },
   ],
-  young: { rows: [15, 18, 20, 21, 25], columns: [1, 12, 15, 26] },
+  young: { rows: [6, 19, 23, 24, 26], columns: [3, 6, 19, 25] },
   // Golden plumes and a striped scarf.
   grown: {
     behind: [
       {
-        x: 1,
-        y: 3,
+        x: 2,
+        y: 4,
         pixels: `
-          .k..k.
-          kzkkzk
-          .kzzzy
-          kzzyy.
-          .kkky.`,
+          .k.k.
+          kzkzk
+          .kzz.
+          kzzy.
+          .kk..`,
       },
       {
         x: 21,
-        y: 3,
+        y: 4,
         pixels: `
-          .k..k.
-          kzkkzk
-          yzzzk.
-          .yyzzk`,
+          .k.k.
+          kzkzk
+          .zzk.
+          .yzzk
+          ..kk.`,
       },
     ],
     over: [
@@ -126,8 +128,8 @@ export const penguin: CreatureArt = {
   // A golden gamepad.
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
-    { x: 2, y: 11 },
-    { x: 28, y: 3 },
-    { x: 29, y: 22 },
+    { x: 2, y: 2 },
+    { x: 28, y: 4 },
+    { x: 29, y: 23 },
   ],
 };

@@ -11,12 +11,12 @@ export const phoenix: CreatureArt = {
     '............aazddzaza...........',
     '...........azazdcdzza...........',
     '...........azzdccddza...........',
-    '.a.........qqqqqqqqqq.........a.',
-    'aza......qqttttttttsrqq......aza',
-    'azda....qttttttttsssssrq....adza',
-    'azddaa.qttttsssssssssssrq.aaddza',
-    '.adddcaqttsssssssssssssrqacddda.',
-    'azddccqttskksssssssskksrrqccddza',
+    '.a..........qqqqqqqqa.........a.',
+    'aza.......qqtttttttrqq.......aza',
+    'azda.....qtttttttssssrq.....adza',
+    'azddaa..qttttsssssssssrq..aaddza',
+    '.adddcaqtttssssssssssssrqacddda.',
+    'azddccqtttkksssssssskksrrqccddza',
     'azdccsqttkwwksssssskwwkrrqsccdza',
     '.adccsqtskwkksssssskwkkrrqsccda.',
     '..accsqtskkkksszzsskkkkrrqscca..',
@@ -87,7 +87,9 @@ export const phoenix: CreatureArt = {
         ..az.a_.
         ..azdza_
         ..zd.za.
-        _azdcdz.`,
+        _azdcdz.
+        ........
+        a.......`,
     },
     {
       x: 25,
@@ -108,7 +110,7 @@ export const phoenix: CreatureArt = {
         aa.....`,
     },
   ],
-  young: { rows: [3, 6, 20, 24, 28], columns: [3, 13, 18, 28] },
+  young: { rows: [3, 6, 24, 26, 28], columns: [3, 8, 23, 28] },
   // Long fiery tail plumes.
   grown: {
     behind: [
@@ -146,8 +148,9 @@ export const phoenix: CreatureArt = {
       },
     ],
   },
-  // The crest burns white and the shell is gold.
+  // The crest burns white and the shell turns to gold.
   master: {
+    inks: { P: 'z', Q: 'y' },
     over: [
       {
         x: 14,

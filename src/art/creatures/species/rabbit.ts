@@ -20,11 +20,11 @@ export const rabbit: CreatureArt = {
     '.......kwwwkkwwwwwwkkwffk.......',
     '.......kwwkwkkwwwwkwkkffk.......',
     '.......kwwkkkkwwwwkkkkffk.......',
-    '.......kwwwkkwwsswwkkwffk.......',
-    '.......kfttwwkwkkwkwwttfk.......',
-    '........kfwwwwkwwkwwfffk........',
-    '.........kffffffffffffk.........',
-    '..........kkeeeeeeeekk..........',
+    '.......kwwwkkwwwwwwkkwffk.......',
+    '.......kfttwwwwsswwwwttfk.......',
+    '........kfwwwwEwwEwwfffk........',
+    '.........kfffffEEfffffk.........',
+    '..........kkwwwwwwwfkk..........',
     '.........kkwkkkkkkkkfk..........',
     '........kwwkPPPPPPPPkkkkkk......',
     '........kwfkPgPPPPrPkwwkwfk.....',
@@ -38,7 +38,7 @@ export const rabbit: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 15, y: 12 },
-  waist: 23,
+  waist: 28,
   blink: [
     {
       x: 10,
@@ -82,7 +82,7 @@ export const rabbit: CreatureArt = {
         .....___.`,
     },
   ],
-  young: { rows: [2, 5, 7, 8, 12], columns: [6, 8, 23, 25] },
+  young: { rows: [4, 8, 12, 22, 28], columns: [7, 9, 22, 24] },
   // A green scarf and a carrot.
   grown: {
     behind: [

@@ -13,21 +13,21 @@ export const raccoon: CreatureArt = {
     '.........kjIIIIjIIHHIIIIIIHHk...',
     '.........kjIwwwIIIHHIIIwwwIHk...',
     '........kjjwwwwwwIHHIwwwwwwHHk..',
-    '........kjGGGGGGwwHHwwGGGGGGHk..',
-    '.......kjGGGGwwGGwHHwGGwwGGGGHk.',
-    '...kk..kIGGGwwkkGGHHGGkkwwGGGHk.',
-    '..kGGk.kwwGGwkkkGwwwwGkkkwGGffk.',
-    '.kGGGGkkfwwGGkkGwwwwwwGkkGGfffk.',
-    '.kGGGGGkkffwwwwwwwkkwwwwwffffk..',
+    '........kjIHHHHHwwHHwwHHHHHHHk..',
+    '.......kjIHHHkkHHwIIwHHkkHHHGHk.',
+    '...kk..kIHHHkwkkHHIIHHkwkkHHGHk.',
+    '..kggk.kwwHHkkkkHwwwwHkkkkHHffk.',
+    '.kggggkkfwwHHkkHwwwwwwHkkHHfffk.',
+    '.kgggggkkffwwwwwwwkkwwwwwffffk..',
     'kjIIIIIk.kkfffwwwwwwwwfffffkk...',
     'kIIIIIHk...kkkffffffffffkkk.....',
-    'kGGGGGGk...kjjkkkkkkkkkkHHk.....',
-    'kGGGGGGk...kkkIkkkkkkkkIHHk.....',
+    'kggggggk...kjjkkkkkkkkkkHHk.....',
+    'kggggggk...kkkIkkkkkkkkIHHk.....',
     'kjIIIIHk...kHHkPPPPPPPPkkkk.....',
     'kIIIIIHGk.kkHGkPgPPPPrPkHHkk....',
-    '.kIGGGGGIkUUkkPgggPPvP2kHGkTk...',
-    '.kGGGGGIIkTTTkQPgQQQQyQQkkTTk...',
-    '..kGGGIIHHkUVkQQQkkkkQQQkTTk....',
+    '.kIgggggIkUUkkPgggPPvP2kHGkTk...',
+    '.kgggggIIkTTTkQPgQQQQyQQkkTTk...',
+    '..kgggIIHHkUVkQQQkkkkQQQkTTk....',
     '...kkIIHHkkUVTkkkTVVVkkkTTTk....',
     '.....kkkk.kUVTUVVTVVVTVVTTTk....',
     '..........kUVTUVVTVVVTVVTTTk....',
@@ -38,25 +38,23 @@ export const raccoon: CreatureArt = {
   ],
   outline: 'k',
   head: { x: 18, y: 7 },
-  waist: 28,
+  waist: 27,
   blink: [
     {
       x: 12,
       y: 11,
       pixels: `
-        .GG.
-        GGGG
-        IIII
-        .GG.`,
+        .HH.
+        HHHH
+        .HH.`,
     },
     {
       x: 22,
       y: 11,
       pixels: `
-        .GG.
-        GGGG
-        IIII
-        .GG.`,
+        .HH.
+        HHHH
+        .HH.`,
     },
   ],
   gesture: [
@@ -65,48 +63,35 @@ export const raccoon: CreatureArt = {
       y: 11,
       pixels: `
         ...kk..........
-        ..kGGk.........
-        .kG..Gk........
-        ......G........
+        ..kggk.........
+        .kg..gk........
+        ......g........
         kjIIIII........
         .I....H........
-        .GGGGGG........
+        .gggggg........
         ............kk.
         .jIIIIH.....HHk
         .I.....Gk....G.
-        _k.GGGG.Ik..kkP
-        ..G....I....U..
+        _k.gggggIk..kkP
+        ..g....I....U..
         ._k...I.H......
         .._kkI.H.k.....
         ...__kkkk_.....
         .....____......`,
     },
   ],
-  young: { rows: [6, 8, 10, 18, 27], columns: [11, 17, 20, 26] },
-  // The lid is propped up behind it, with a sack of loot.
+  young: { rows: [5, 8, 18, 26, 28], columns: [4, 7, 10, 27] },
+  // A red kerchief and a sack of loot.
   grown: {
-    behind: [
-      {
-        x: 23,
-        y: 0,
-        pixels: `
-          ..k.
-          .kjk
-          kjj.
-          kj..`,
-      },
-      {
-        x: 29,
-        y: 5,
-        pixels: `
-          .k.
-          .hk
-          hhk
-          hhk
-          .k.`,
-      },
-    ],
     over: [
+      {
+        x: 12,
+        y: 17,
+        pixels: `
+          ..kkkkkkkkkk..
+          ktsssssssssrrk
+          ..k........kk.`,
+      },
       {
         x: 23,
         y: 24,
@@ -126,7 +111,7 @@ export const raccoon: CreatureArt = {
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
     { x: 3, y: 6 },
-    { x: 20, y: 2 },
+    { x: 23, y: 2 },
     { x: 29, y: 20 },
   ],
 };

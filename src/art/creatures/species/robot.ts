@@ -15,7 +15,7 @@ export const robot: CreatureArt = {
     '....kPPPPPPPPPPPPPPPPPQk........',
     '....kPPBBBBBBBBBBBBBBQQk........',
     '....kPBvvBBBBBBBBBBBBBQk........',
-    '....kPBvBB5BBBBBB5BBBBQk........',
+    '....kPBvB555BBBB555BBBQk........',
     '....kPBBB554BBBB455BBBQk........',
     '....kPBBB444BBBB444BBBQk........',
     '....kPBBBBBBBBBBBBBBBBQk........',
@@ -37,21 +37,21 @@ export const robot: CreatureArt = {
     '.......kkkkkkkkkkkkkk...........',
   ],
   outline: 'k',
-  head: { x: 14, y: 7 },
-  waist: 25,
+  head: { x: 13, y: 7 },
+  waist: 24,
   blink: [
     {
       x: 9,
       y: 12,
       pixels: `
-        .B.
+        BBB
         BBB`,
     },
     {
       x: 16,
       y: 12,
       pixels: `
-        .B.
+        BBB
         BBB`,
     },
   ],
@@ -65,7 +65,7 @@ export const robot: CreatureArt = {
         _ksrk`,
     },
   ],
-  young: { rows: [2, 3, 4, 11, 15], columns: [2, 8, 19, 25] },
+  young: { rows: [4, 11, 15, 23, 28], columns: [3, 8, 19, 24] },
   // A shoulder rocket and a radar dish.
   grown: {
     behind: [

@@ -1,33 +1,33 @@
 import type { CreatureArt } from '../creatureArt';
 
-/** A stout stone chess tower with battlements, bushy brows and a wide foot. */
+/** A stout stone chess tower with battlements, stubby arms and a wide foot. */
 export const rook: CreatureArt = {
   grid: [
     '................................',
     '................................',
     '................................',
     '................................',
-    '.......kkkk..kkkkkk..kkkk.......',
-    '......kwwwwkkwwwwwikkjjjik......',
-    '......kwwwwkkwwwwwikkjjjik......',
-    '......kwjjjkkwjjjjikkjjjik......',
-    '......kwjjjwwwjjjjjjjjjjik......',
-    '......kwjjjjwwjjjjjjjjjjik......',
+    '.......kkk....kkkk....kkk.......',
+    '......kwwwk..kwwwik..kjjik......',
+    '......kwwwk..kwwwik..kjjik......',
+    '......kwjjkkkkwjjikkkkjjik......',
+    '......kwjjwwwwwjjjwjjjjjik......',
+    '......kwjjjwwwwjjjjjjjjjik......',
     '......kwjjijjjjjjjjjjijjik......',
     '.......kPPPPPPPPPPPPPPPPk.......',
-    '........kihhhhhhhhhhhhgk........',
-    '.........kwjjjjjjjjjiik.........',
-    '.........kwjjjjjjjjjiik.........',
-    '.........kwjkjjjjjjkiik.........',
-    '......kk.kwkwkjjjjkwkik.kk......',
-    '.....kjjkkwkkkjjjjkkkikkjjk.....',
-    '.....kjjjijkkkjjjjkkkiijjjk.....',
-    '......kkiijttjkjjkjttiiikk......',
-    '........kkjjjjjkkjjjiikk........',
+    '.......kihhhhhhhhhhhhhhgk.......',
+    '........kwjjjjjjjjjjjjik........',
     '........kwjjjjjjjjjjjiik........',
-    '........kjiijjjjjjjjiiik........',
-    '........kjjjjjjjjjjjjiik........',
-    '.......kjjjjjjiiiijjjiiik.......',
+    '........kwjkkjjjjjjkkiik........',
+    '........kwkwkkjjjjkwkkik........',
+    '.....kk.kwkkkkjjjjkkkkik.kk.....',
+    '....kjjkkjjkkjjjjjjkkiikkjjk....',
+    '....kjjjijttjjkjjkjjttiijjjk....',
+    '.....kkiijjjjjjkkjjjjiiiikk.....',
+    '.......kkjjjjjjjjjjjjiikk.......',
+    '........kjiijjjjjjjjihik........',
+    '........kjjjjjjjjjjjjjik........',
+    '.......kjjjjjjiiiijjjjjik.......',
     '......kPPPPPPPPPPPPPPPPPPk......',
     '......kkhhhhhhhhhhhhhhhgkk......',
     '.....kjjjjjjjjjjjjjjjjjjjik.....',
@@ -41,28 +41,26 @@ export const rook: CreatureArt = {
   waist: 22,
   blink: [
     {
-      x: 11,
+      x: 10,
       y: 15,
       pixels: `
-        .j.
-        jjj
-        ...
-        jjj`,
+        .jj.
+        jjjj
+        .jj.`,
     },
     {
       x: 18,
       y: 15,
       pixels: `
-        .j.
-        jji
-        ...
-        jji`,
+        .jj.
+        jjji
+        .jj.`,
     },
   ],
   gesture: [
     {
-      x: 5,
-      y: 14,
+      x: 4,
+      y: 15,
       pixels: `
         .kk..
         kjjk.
@@ -73,8 +71,8 @@ export const rook: CreatureArt = {
         ..._.`,
     },
     {
-      x: 22,
-      y: 14,
+      x: 23,
+      y: 15,
       pixels: `
         ..kk.
         .kjjk
@@ -85,18 +83,18 @@ export const rook: CreatureArt = {
         ._...`,
     },
   ],
-  young: { rows: [6, 7, 9, 14, 28], columns: [5, 14, 17, 26] },
+  young: { rows: [6, 9, 13, 23, 28], columns: [6, 8, 23, 25] },
   // A banner flies from the top, and ivy climbs.
   grown: {
     behind: [
       {
-        x: 21,
+        x: 15,
         y: 0,
         pixels: `
-          .kkkkkk.
-          kossssrk
-          kossrkk.
-          kokkk...`,
+          .kkkkkkkk.
+          kossssssrk
+          kosssrkkk.
+          kokkkk....`,
       },
     ],
     over: [
@@ -118,7 +116,7 @@ export const rook: CreatureArt = {
   master: { inks: { P: 'z', Q: 'y' } },
   glints: [
     { x: 3, y: 6 },
-    { x: 28, y: 5 },
+    { x: 28, y: 4 },
     { x: 29, y: 22 },
   ],
 };

@@ -15,10 +15,10 @@ export const saveCrystal: CreatureArt = {
     '.......6SSSSwwwwwwww88886.......',
     '...6...6tSSwSSSSSSSSt8876.......',
     '..6w6..6tSSSSSSSSSSSt8876.......',
-    '.6wSt6.6ttSSkSSSSSkSt8876.......',
-    '.6SS86.6ttSkwkSSSkwkt8876...6...',
-    '.69976.6ttSkkkSSSkkkt8876..6w6..',
-    '..686..6ttSkkkSSSkkkt8876.6wSt6.',
+    '.6wSt6.6ttSkkSSSSSkkt8876.......',
+    '.6SS86.6ttkwkkSSSkwkk8876...6...',
+    '.69976.6ttkkkkSSSkkkk8876..6w6..',
+    '..686..6ttSkkSSSSSkkt8876.6wSt6.',
     '...6...6ttssSS6S6SSss8876.6SS86.',
     '.......6ttSSSSS6SSStt8876.69976.',
     '.......6ttttSSSSSSttt8876..686..',
@@ -32,8 +32,8 @@ export const saveCrystal: CreatureArt = {
     '............69998776............',
     '.............699876.............',
     '..............6976..............',
+    '..............6976..............',
     '...............66...............',
-    '................................',
     '................................',
   ],
   outline: 'B',
@@ -41,22 +41,20 @@ export const saveCrystal: CreatureArt = {
   waist: 31,
   blink: [
     {
-      x: 11,
+      x: 10,
       y: 12,
       pixels: `
-        .S.
-        SSS
-        ...
-        SSS`,
+        .SS.
+        SSSS
+        .SS.`,
     },
     {
       x: 17,
       y: 12,
       pixels: `
-        .S.
-        SSS
-        ...
-        SSS`,
+        .SS.
+        SSSt
+        .SS.`,
     },
   ],
   gesture: [
@@ -87,7 +85,7 @@ export const saveCrystal: CreatureArt = {
         .._..`,
     },
   ],
-  young: { rows: [2, 4, 21, 24, 26], columns: [2, 5, 25, 28] },
+  young: { rows: [5, 10, 21, 23, 26], columns: [6, 9, 22, 25] },
   // More shards gather.
   grown: {
     behind: [

@@ -6,83 +6,76 @@ export const skeleton: CreatureArt = {
     '................................',
     '................................',
     '................................',
-    '....k......kkkkkkkk.............',
-    '...kjk...kkwwwwwwwfkk...........',
-    '..kjjik.kwwwwwwwwwwwfk..........',
-    '..kjjikkttttsssssssssrk.........',
-    '..kjjiktttsssssssssssrrkqq......',
-    '..kjjikrrrrrrrrrrrrrrrrkssq.....',
-    '..kjjikwwwwwwwwwwwwwwffkrq......',
-    '..kjjikwwwkkwwwwwkkwwffkq.......',
-    '..kjjikwwkwkkwwwkwkkwffkrq......',
-    '..kjjikwwkkkkwwwkkkkwffkrq......',
-    '..kjjikwwkkukwwwkkukwffkq.......',
-    '..kjjikfwwkkwwwwwkkwfffk........',
-    '..kjjikkttwwwwkkwwwfttk.........',
-    '.kzzyyxkkfwwwwwwwwfffk..........',
-    '..kkokk..kwkwkwwkwkfk...........',
-    '...kokk..kffffffffffk...........',
-    '...kkwfkk.kkkkkkkkkk............',
-    '...kwffwfkkwwwwwwwfkk...........',
-    '....kkkffk.kkkwfkkkwfk..........',
-    '.......kk.kwwwwwwffkwfk.........',
-    '...........kkkwfkkk.kwfk........',
-    '..........kooozyoonkkffk........',
-    '...........kkkkkkkk..kk.........',
-    '..........kwfk..kfwk............',
-    '..........kwfk..kfwk............',
-    '..........kwfk..kfwk............',
-    '.........koook..koook...........',
-    '.........knnnk..knnnk...........',
-    '..........kkk....kkk............',
+    '..............kkkkkkkk..........',
+    '............kkwwwwwwwfkk........',
+    '....k......kwwwwwwwwwwwfk.......',
+    '...kjk....kttttsssssssssrk..qq..',
+    '...kjik..ktttsssssssssssrrkqssq.',
+    '...kjik..krrrrrrrrrrrrrrrrksrq..',
+    '...kjik..kwwwwwwwwwwwwwwffksq...',
+    '...kjik..kwwwkkkwwwwkkkwffksrq..',
+    '...kjik..kwwkwwkkwwkwwkkffkqrq..',
+    '...kjik..kwwkwkkkwwkwkkkffk.q...',
+    '...kjik..kwwkkkkkwwkkkkkffk.....',
+    '...kjik..kwwwkkkwwwwkkkwffk.....',
+    '...kjik..kfttwwwwkkwwwwttfk.....',
+    '...kjik...kfwwwwwwwwwwfffk......',
+    '..kkjikk...kfwkwEwwEwkffk.......',
+    '.kzzzyyxk...kfwkkkkkkffk........',
+    '..kkokkk.....kffffffffk.........',
+    '..kwwfkkkkkk..kkkkkkkkkk........',
+    '..kwffkwwwwfkkwwwwwwwkwfk.......',
+    '...kokkkkkkk..kkkwfkkkkwfk......',
+    '....k........kwwwwwwffkkwfk.....',
+    '..............kkkwfkkk.kffk.....',
+    '.............kooozyoonk.kk......',
+    '.............kkkkkkkkkk.........',
+    '.............kwfk..kfwk.........',
+    '.............kwfk..kfwk.........',
+    '............koook..koook........',
+    '............knnnk..knnnk........',
+    '.............kkk....kkk.........',
   ],
   outline: 'k',
-  head: { x: 14, y: 5 },
+  head: { x: 17, y: 5 },
   waist: 28,
   blink: [
     {
-      x: 9,
+      x: 12,
       y: 10,
       pixels: `
-        .ww.
-        w.ww
-        .ww.
-        w.kw
-        .ww.`,
-    },
-    {
-      x: 16,
-      y: 10,
-      pixels: `
-        .ww.
-        w.ww
-        .ww.
-        w.kw
-        .ww.`,
+        .www....www.
+        w..ww..w..ww
+        ..ww.....ww.
+        w...w..w...w
+        .www....www.`,
     },
   ],
   gesture: [
     {
       x: 1,
-      y: 15,
+      y: 16,
       pixels: `
-        kzzyyx.
-        _kkokk_
-        ._..._.
-        .._k...
-        ...w...`,
+        .k....k.
+        kzzzyyxk
+        _kkokkk_
+        ..wwf._.
+        ...f....
+        ._kokf..
+        .._k....
+        ..._....`,
     },
     {
-      x: 2,
-      y: 2,
+      x: 3,
+      y: 4,
       pixels: `
-        ..k..
-        .kjk.
-        kj.ik`,
+        .k..
+        kjk.
+        ..ik`,
     },
     {
-      x: 24,
-      y: 7,
+      x: 28,
+      y: 6,
       pixels: `
         __.
         qq_
@@ -93,22 +86,22 @@ export const skeleton: CreatureArt = {
         _..`,
     },
   ],
-  young: { rows: [6, 9, 26, 27, 30], columns: [3, 13, 15, 25] },
+  young: { rows: [7, 9, 22, 24, 27], columns: [7, 8, 26, 28] },
   // A wooden shield.
   grown: {
     over: [
       {
-        x: 20,
-        y: 18,
+        x: 22,
+        y: 19,
         pixels: `
           ...kkkk...
           ..khhhhk..
           .khlppohk.
-          khlpppoohk
-          khppzyoohk
-          .hppyxonhk
+          .hlpppoohk
+          .hppzyoohk
+          khppyxonhk
           .hpoooonhk
-          ..hoonnhk.
+          .khoonnhk.
           ..khhhhk..
           ...kkkk...`,
       },
@@ -117,8 +110,8 @@ export const skeleton: CreatureArt = {
   // A golden blade.
   master: { inks: { j: 'z', i: 'y' } },
   glints: [
-    { x: 7, y: 2 },
-    { x: 28, y: 4 },
-    { x: 29, y: 18 },
+    { x: 2, y: 3 },
+    { x: 27, y: 4 },
+    { x: 29, y: 17 },
   ],
 };

@@ -11,72 +11,73 @@ export const turtle: CreatureArt = {
     '................................',
     '................................',
     '................................',
-    '................................',
-    '.....................kkkkkk.....',
-    '...................kk555553kk...',
-    '..................k5555544443k..',
-    '........kkkkkk....k5554444443k..',
-    '......kklllpppkk.k554kk4444wk3k.',
-    '.....kllnppppnookk55kwkk444kk3k.',
-    '....kllpnppppnoook54kkkk444kk3k.',
-    '...kllppnppppnoook444kk4444433k.',
-    '..klpppnnnnnnnnook3tt444144133k.',
-    '..knnnnllpppppnnnnk3444441133k..',
-    '.klppnlppppppoonoonk33333333k...',
-    '.klppnpppppooonooonnkkkkkkkk....',
-    '.kpppnnooooooonooonnk44443k.....',
-    '.koooonnnnnnnnnoonnnk4443k......',
-    '.koonoonooonoonnnnnnk443k.......',
-    '.kzzzzzzzyyyyyyyyyxxxk3k........',
-    '.kkyyxyyyxyyxxxxxxxxkkkkkkkkk...',
-    'k44kkkkkkkkkkkkkkkkkkPPPPPPPPk..',
-    '.kkkk5443k...k5553kkPPgPPPPrPPk.',
-    '....k5443k...k544443kgggPPvP2Pk.',
-    '...k54443k....k44443kPgQQQQyQQk.',
-    '...k33333k....k333kkQQQkkkkQQQk.',
-    '....kkkkk......kkk..kkk....kkk..',
+    '......................kkkkk.....',
+    '....................kk55553kk...',
+    '...................k555554443k..',
+    '..................k55554444443k.',
+    '..................k5kk44444kk3k.',
+    '.......kkkkkk....k5kwkk444kwkk3k',
+    '.....kklllpppkk..k5kkkk444kkkk3k',
+    '....kllnppppnook.k54kk44444kk33k',
+    '...kllpnppppnoookk4tt4414144tt3k',
+    '..kllppnppppnooook3444441444333k',
+    '.klpppnnnnnnnnoonnk34444444333k.',
+    '.knnnnllpppppnnnnnkk333333333k..',
+    'klppnlppppppoonoonnkk54443kkk...',
+    'klppnpppppooonooonnk544443k.....',
+    'kpppnnooooooonooonnk44443k......',
+    'koooonnnnnnnnnoonnnk4443k.......',
+    'koonoonooonoonnnnnnk333k........',
+    'kzzzzzzzyyyyyyyyyxxxkkkkkkkkk...',
+    '.kyyxyyyxyyxxkkkkxxkkPPPPPPPPk..',
+    'k4kkkkkkkkkkk5553kkkPPgPPPPrPPk.',
+    '.kkkk5443k..k544453kPgggPPvP2Pk.',
+    '...k54443k...k444443kPgQQQQyQQk.',
+    '...k33333k...k333kkkQQQkkkkQQQk.',
+    '....kkkkk.....kkk...kkk....kkk..',
   ],
   outline: 'k',
-  head: { x: 23, y: 11 },
-  waist: 21,
+  head: { x: 24, y: 11 },
+  waist: 22,
   blink: [
     {
-      x: 20,
-      y: 13,
+      x: 19,
+      y: 12,
       pixels: `
-        .44.
-        4444
+        .54.
+        5444
         .44.`,
     },
     {
-      x: 27,
-      y: 13,
+      x: 26,
+      y: 12,
       pixels: `
-        43
-        43`,
+        .44.
+        4443
+        .44.`,
     },
   ],
   gesture: [
     {
-      x: 13,
+      x: 12,
       y: 25,
       pixels: `
-        .kkkk...
-        .5553...
-        ..44443k
-        _k......
-        ..333kkQ
-        ._kkk_..
-        ..___...`,
+        .kkkk....
+        k5553kk..
+        ..44453..
+        _k...443k
+        ..333kkkQ
+        ._kkk__..
+        ..___....`,
     },
   ],
-  young: { rows: [11, 22, 27, 29], columns: [6, 11, 12, 16] },
+  young: { rows: [14, 16, 21, 22], columns: [4, 9, 13, 16] },
   // A small tree has taken root on its shell.
   grown: {
     behind: [
       {
-        x: 4,
-        y: 2,
+        x: 3,
+        y: 3,
         pixels: `
           ....1111....
           ..11444311..
@@ -96,6 +97,6 @@ export const turtle: CreatureArt = {
   glints: [
     { x: 2, y: 4 },
     { x: 28, y: 4 },
-    { x: 29, y: 22 },
+    { x: 29, y: 23 },
   ],
 };
