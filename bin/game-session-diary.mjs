@@ -6,7 +6,9 @@ import { serve } from '../scripts/web/serve.mjs';
 const app = fileURLToPath(new URL('../dist', import.meta.url));
 
 if (!existsSync(app)) {
-  console.error('The app was not built. Install it again with install scripts allowed.');
+  console.error(
+    'The app is not built. Install it with scripts allowed, or run "npm run build:web" in its checkout.',
+  );
   process.exit(1);
 }
 await serve(app);
