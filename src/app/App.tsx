@@ -1,0 +1,49 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DictionaryContext } from '@/i18n/useT';
+import { colours } from '@/ui/tokens';
+import { ChosenLanguage } from './ChosenLanguage';
+import { JournalProvider } from './JournalProvider';
+import { Navigation } from './Navigation';
+import { openJournal } from './openJournal';
+import { CannotOpen, OpenElsewhere } from './Unopened';
+import { useStartUp, type OpenJournal, type StartUp } from './useStartUp';
+
+function Started({ state, onRetry }: { state: StartUp; onRetry: () => void }): ReactNode {
+  if (state.stage === 'elsewhere') return <OpenElsewhere />;
+  if (state.stage === 'failed') return <CannotOpen error={state.error} onRetry={onRetry} />;
+  return (
+    <ErrorBoundary
+      fallbackRender={({ error, resetErrorBoundary }) => (
+        <CannotOpen error={error} onRetry={resetErrorBoundary} />
+      )}
+    >
+      <JournalProvider journal={state.journal}>
+        <ChosenLanguage>
+          <Navigation firstTab={state.firstTab} />
+        </ChosenLanguage>
+      </JournalProvider>
+    </ErrorBoundary>
+  );
+}
+
+export function App({ open = openJournal }: { open?: OpenJournal }): ReactNode {
+  const [state, again] = useStartUp(open);
+  return (
+    <SafeAreaProvider style={styles.app}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" style={styles.app}>
+        {state && (
+          <DictionaryContext value={state.dictionary}>
+            <Started state={state} onRetry={again} />
+          </DictionaryContext>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colours.ground } });

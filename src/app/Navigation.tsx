@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { stackOf, tabs, type Tab } from '@/features/shell/routes';
+import { useT } from '@/i18n/useT';
+import { colours, sizes } from '@/ui/tokens';
+import { linking } from './linking';
+import { Overlays } from './Overlays';
+import { ScreenGuard } from './ScreenGuard';
+import { screens } from './screens';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colours.ground, primary: colours.amber },
+};
+
+/** Every tab can hold every screen, so the tabs and the timer never go out of sight. */
+function TabStack({ tab }: { tab: Tab }): ReactNode {
+  return (
+    <Stack.Navigator
+      initialRouteName={tab}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, route }) => (
+        <ScreenGuard key={JSON.stringify(route.params)}>{children}</ScreenGuard>
+      )}
+    >
+      {Object.entries(screens).map(([name, screen]) => (
+        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function Navigation({ firstTab }: { firstTab: Tab }): ReactNode {
+  const { appName } = useT().common;
+  const side = useWindowDimensions().width >= sizes.desk;
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName),
+      }}
+    >
+      <Overlays>
+        <Tabs.Navigator
+          initialRouteName={stackOf(firstTab)}
+          screenOptions={{
+            headerShown: false,
+            popToTopOnBlur: true,
+            tabBarPosition: side ? 'left' : 'bottom',
+          }}
+          tabBar={(props) => <TabBar {...props} side={side} />}
+        >
+          {tabs.map((tab) => (
+            <Tabs.Screen key={tab} name={stackOf(tab)}>
+              {() => <TabStack tab={tab} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </Overlays>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useT } from '@/i18n/useT';
+import { Choice } from '@/ui/Chip';
+import { Section } from '@/ui/Section';
+import { Screen } from '../shell/Screen';
+import { useSettings } from './useSettings';
+
+/** Each language goes by its own name, so that it can be found from the other. */
+const languages = [
+  { value: 'en', label: 'English' },
+  { value: 'ru', label: 'Русский' },
+] as const;
+
+export function SettingsScreen(): ReactNode {
+  const t = useT();
+  const [, change] = useSettings();
+  return (
+    <Screen title={t.shell.more.settings}>
+      <Section title={t.shell.language}>
+        <Choice
+          bare
+          label={t.shell.language}
+          options={languages}
+          value={t.language}
+          onChange={(language) => change({ language })}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useId, useMemo } from 'react';
+import type { Journal, Page } from '@/journal/journal';
+import type { Paged } from '@/ui/List';
+import { useScreenFocus } from './screenFocus';
+import { useJournal } from './useJournal';
+
+const PAGE_SIZE = 30;
+
+type Query<Args extends unknown[], T> = (journal: Journal, ...args: Args) => PromiseLike<T>;
+
+const ids = new Map<unknown, number>();
+
+/** A query is known by its function, which must therefore be declared outside any component. */
+export function queryKey(query: unknown, args: unknown[]): QueryKey {
+  if (!ids.has(query)) ids.set(query, ids.size);
+  return [ids.get(query), ...args];
+}
+
+/**
+ * A query's result, kept fresh while the screen is shown. It is undefined until the first one
+ * has come, and the last one stays while new arguments are read. A failure goes to the screen's guard.
+ */
+export function useRead<Args extends unknown[], T>(
+  query: Query<Args, T>,
+  ...args: Args
+): T | undefined {
+  const journal = useJournal();
+  return useQuery<T>({
+    queryKey: queryKey(query, args),
+    queryFn: async () => query(journal, ...args),
+    placeholderData: keepPreviousData,
+    subscribed: useScreenFocus(),
+  }).data;
+}
+
+/** Read once as the component mounts, never from the cache: for what a form starts from. */
+export function useReadOnce<Args extends unknown[], T>(
+  query: Query<Args, T>,
+  ...args: Args
+): T | undefined {
+  const journal = useJournal();
+  const mount = useId();
+  return useQuery<T>({
+    queryKey: [mount, ...queryKey(query, args)],
+    queryFn: async () => query(journal, ...args),
+    staleTime: 'static',
+    gcTime: 0,
+  }).data;
+}
+
+/** A long list for `List`, read a page at a time. */
+export function usePages<Filter, T>(query: Query<[Filter, Page], T[]>, filter: Filter): Paged<T> {
+  const journal = useJournal();
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: queryKey(query, ['pages', filter]),
+    queryFn: async ({ pageParam }) =>
+      query(journal, filter, { offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: (last, _, offset) => (last.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    placeholderData: keepPreviousData,
+    subscribed: useScreenFocus(),
+  });
+  return useMemo(
+    () => ({
+      items: data?.pages.flat(),
+      more: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+    }),
+    [data, hasNextPage, fetchNextPage],
+  );
+}

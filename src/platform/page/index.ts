@@ -1,0 +1,2 @@
+/** Tells a browser which language to read the page in. Phones have no page. */
+export const declareLanguage: (language: string) => void = () => undefined;

@@ -1,0 +1,149 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { frames } from './frame';
+import { Inline, Stack } from './layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { space } from './tokens';
+
+export interface ChipProps {
+  label: string;
+  onPress: () => unknown;
+  /** Makes it a checkbox, or a radio inside `Choice`. Without it the chip is a button. */
+  selected?: boolean;
+  role?: 'radio';
+  /** A small picture before the label. */
+  lead?: ReactNode;
+  /** Shows the picture alone. */
+  hideLabel?: boolean;
+  /** What a screen reader says, where the label is not enough. */
+  spoken?: string;
+  testID?: string;
+}
+
+export function Chip({
+  label,
+  selected,
+  role,
+  lead,
+  hideLabel,
+  spoken,
+  ...tap
+}: ChipProps): ReactNode {
+  return (
+    <Tap
+      {...tap}
+      label={spoken ?? label}
+      role={role ?? (selected === undefined ? 'button' : 'checkbox')}
+      aria-checked={selected}
+      style={styles.tap}
+    >
+      <View
+        style={[selected ? frames.amber : frames.panel, styles.face, hideLabel && styles.picture]}
+      >
+        {lead}
+        {!hideLabel && (
+          <Text
+            variant="small"
+            colour={selected ? 'onAmber' : 'text'}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        )}
+      </View>
+    </Tap>
+  );
+}
+
+export interface ChipsProps {
+  /** The group's name, which is shown above it unless `bare`. */
+  label: string;
+  bare?: boolean;
+  /** One line that scrolls sideways, instead of wrapping. */
+  scroll?: boolean;
+  role?: 'radiogroup' | 'group';
+  children: ReactNode;
+}
+
+export function Chips({ label, bare, scroll, role = 'group', children }: ChipsProps): ReactNode {
+  const chips = (
+    <Inline role={role} aria-label={label} wrap={!scroll} gap="none" style={styles.chips}>
+      {children}
+    </Inline>
+  );
+  return (
+    <Stack gap="xs">
+      {!bare && <Caption>{label}</Caption>}
+      {scroll ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </Stack>
+  );
+}
+
+/** The name above a control. The control carries it too, so screen readers skip this one. */
+export function Caption({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="small" colour="muted" aria-hidden style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
+export type Option<T> = { value: T } & Pick<ChipProps, 'label' | 'lead' | 'hideLabel'>;
+
+export interface ChoiceProps<T> extends Omit<ChipsProps, 'children' | 'role'> {
+  options: readonly Option<T>[];
+  value: T | null | undefined;
+  onChange: (value: T) => unknown;
+  /** Lets a second tap take the choice back. */
+  onClear?: () => unknown;
+}
+
+/** One of a few, as radios. */
+export function Choice<T>({
+  options,
+  value,
+  onChange,
+  onClear,
+  ...group
+}: ChoiceProps<T>): ReactNode {
+  return (
+    <Chips {...group} role="radiogroup">
+      {options.map(({ value: own, ...chip }) => (
+        <Chip
+          key={String(own)}
+          {...chip}
+          role="radio"
+          selected={own === value}
+          onPress={() => (own === value && onClear ? onClear() : onChange(own))}
+        />
+      ))}
+    </Chips>
+  );
+}
+
+const styles = StyleSheet.create({
+  tap: { maxWidth: 280 },
+  chips: { columnGap: space.xs },
+  face: {
+    minHeight: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.s,
+  },
+  picture: { minHeight: 38, paddingHorizontal: space.xs },
+  label: { fontWeight: '600' },
+});

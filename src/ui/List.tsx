@@ -1,0 +1,46 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from './Row';
+import { Loading } from './states';
+import { space } from './tokens';
+
+export interface Paged<T> {
+  /** Undefined until the first page has come, so that loading never looks like empty. */
+  items: T[] | undefined;
+  more?: () => void;
+}
+
+export interface ListProps<T> extends Omit<
+  FlashListProps<T>,
+  'data' | 'renderItem' | 'ListEmptyComponent' | 'ListHeaderComponent'
+> {
+  pages: Paged<T>;
+  row: (item: T, index: number) => ReactNode;
+  header?: ReactNode;
+  empty?: ReactNode;
+  /** Without padding of its own, for a list in a sheet. */
+  flush?: boolean;
+}
+
+/** A recycled list that asks for the next page as it nears the end. */
+export function List<T>({ pages, row, header, empty, flush, ...props }: ListProps<T>): ReactNode {
+  return (
+    <FlashList
+      data={pages.items}
+      renderItem={({ item, index }) => <>{row(item, index)}</>}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={pages.items ? <>{empty}</> : <Loading />}
+      ItemSeparatorComponent={Divider}
+      onEndReached={pages.more}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={flush ? undefined : styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.m } });
