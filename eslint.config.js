@@ -12,6 +12,8 @@ module.exports = defineConfig([
   globalIgnores(['.cache', '.expo', '.tools', 'android', 'dist', 'ios', 'src/db/migrations']),
   expo,
   {
+    // Expo's default would resolve every adapter to its .web sibling.
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // These parse every imported package to repeat what the compiler checks.
@@ -41,6 +43,8 @@ module.exports = defineConfig([
       'drizzle/enforce-update-with-where': ['error', queryHandles],
     },
   },
+  // A jest.mock factory cannot use the file's imports.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { ignores: TESTS, extends: layerRules(__dirname) },
   {
     files: ['*.js', 'scripts/**/*.js'],
