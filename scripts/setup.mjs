@@ -65,3 +65,7 @@ const script = spawn(node, [...loaders, ...process.argv.slice(2)], {
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => script.kill(signal));
 script.on('exit', (code) => process.exit(code ?? 1));
+
+// npm signals only the shell that it started, which may die without passing the signal on.
+const shell = process.ppid;
+if (env.npm_command) setInterval(() => process.ppid !== shell && script.kill(), 500);

@@ -3,9 +3,9 @@ import { gameKinds } from '@/domain/games/game';
 import { colourOf } from '../pixels';
 import { COVER_SIZE, drawCover } from './cover';
 
-test('any title gets a full square in the shared palette', () => {
+test('any title gets a full square in the shared palette', async () => {
   const titles = fc.string({ unit: 'grapheme' });
-  fc.assert(
+  await fc.assert(
     fc.property(titles, fc.constantFrom(...gameKinds), (title, kind) => {
       const cover = drawCover(title, kind);
       expect(cover.map((row) => row.length)).toEqual(Array(COVER_SIZE).fill(COVER_SIZE));

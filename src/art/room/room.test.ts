@@ -13,8 +13,8 @@ const needs = fc.record({
   residents: fc.integer({ min: 1, max: 36 }),
 });
 
-test('at any size every resident has room of its own, clear of seats and cosmetics', () => {
-  fc.assert(
+test('at any size every resident has room of its own, clear of seats and cosmetics', async () => {
+  await fc.assert(
     fc.property(needs, (need) => {
       const room = layOutRoom(need);
       const feet = [...room.seats, ...room.spots.slice(0, need.residents)];
@@ -32,8 +32,8 @@ test('at any size every resident has room of its own, clear of seats and cosmeti
   );
 });
 
-test('the room is drawn on whole pixels', () => {
-  fc.assert(
+test('the room is drawn on whole pixels', async () => {
+  await fc.assert(
     fc.property(needs, (need) => {
       const blurred = drawRoom(layOutRoom(need), {}).filter(({ d }) => /\.|NaN/.test(d));
       expect(blurred).toEqual([]);

@@ -40,10 +40,10 @@ test('class follows the top stats and the favourite follows the diet', () => {
   expect(grownOn({ board: 1 })).toMatchObject({ creatureClass: 'novice', favourite: 'board' });
 });
 
-test('more food never lowers a stat, and a fed creature always has a class', () => {
+test('more food never lowers a stat, and a fed creature always has a class', async () => {
   const flavour = fc.constantFrom(...flavours);
   const diets = fc.dictionary(flavour, fc.integer({ min: 0, max: 5000 }));
-  fc.assert(
+  await fc.assert(
     fc.property(diets, flavour, (diet, extra) => {
       const before = grownOn(diet);
       const after = grownOn({ ...diet, [extra]: (diet[extra] ?? 0) + 12 });

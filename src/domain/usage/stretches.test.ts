@@ -143,8 +143,8 @@ describe('messy event streams', () => {
     { maxLength: 8 },
   );
 
-  test('the real play is recovered through ads, dark screens, reboots and lost events', () => {
-    fc.assert(
+  test('the real play is recovered through ads, dark screens, reboots and lost events', async () => {
+    await fc.assert(
       fc.property(plays, (day) => {
         let time = at('00:00');
         const truth = [];
@@ -203,8 +203,8 @@ describe('messy event streams', () => {
     return { stored, events };
   }
 
-  test('refreshing at any moments gives what one reading at the end gives', () => {
-    fc.assert(
+  test('refreshing at any moments gives what one reading at the end gives', async () => {
+    await fc.assert(
       fc.property(noise, (steps) => {
         const { stored, events } = refreshAlong(steps, false);
         expect(stored).toEqual(found(events).map((stretch) => ({ ...stretch, waiting: true })));
@@ -213,8 +213,8 @@ describe('messy event streams', () => {
     );
   });
 
-  test('whatever is added in between, no minute is offered twice and each stretch fits a session', () => {
-    fc.assert(
+  test('whatever is added in between, no minute is offered twice and each stretch fits a session', async () => {
+    await fc.assert(
       fc.property(noise, (steps) => {
         const { stored, events } = refreshAlong(steps, true);
         stored.forEach(({ startedAt, endedAt }, index) => {
