@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { findFocusedRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { TimerBar } from '@/features/play/TimerBar';
 import { tabs } from '@/features/shell/routes';
 import { useGo } from '@/features/shell/useGo';
 import { useT } from '@/i18n/useT';
@@ -25,12 +27,15 @@ function useKeyboardShown(): boolean {
 export function TabBar({ state, insets, side }: BottomTabBarProps & { side: boolean }): ReactNode {
   const t = useT();
   const go = useGo();
+  // Play and the finish form show the time themselves.
+  const showsTime = ['playTab', 'play', 'finish'].includes(findFocusedRoute(state)?.name ?? '');
   if (useKeyboardShown() && !side) return null;
   return (
     <View
       role="navigation"
       style={side ? [styles.side, { paddingTop: insets.top + space.s }] : undefined}
     >
+      {!showsTime && <TimerBar />}
       <View
         role="tablist"
         style={side ? styles.sideTabs : [styles.bottomTabs, { paddingBottom: insets.bottom }]}
@@ -80,6 +85,7 @@ const styles = StyleSheet.create({
   },
   side: {
     width: 220,
+    flexDirection: 'column-reverse',
     backgroundColor: colours.timberDark,
     borderRightWidth: sizes.pixel,
     borderColor: colours.timberLight,

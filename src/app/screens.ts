@@ -1,18 +1,33 @@
 import { lazy, type ComponentType } from 'react';
+import { GamesScreen } from '@/features/games/GamesScreen';
+import { PlayScreen } from '@/features/play/PlayScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
 import type { RouteName, ScreenProps } from '@/features/shell/routes';
 
 type ScreenOf<Name extends RouteName> = ComponentType<ScreenProps<Name>>;
 
 /** A screen whose code is loaded when it is first opened. */
-function later<Export extends string, Props>(
-  load: () => Promise<Record<Export, ComponentType<Props>>>,
-  name: Export,
-): ComponentType<Props> {
-  return lazy(async () => ({ default: (await load())[name] })) as ComponentType<Props>;
+function later<Module, Name extends keyof Module>(
+  load: () => Promise<Module>,
+  name: Name,
+): Module[Name] {
+  return lazy(async () => ({ default: (await load())[name] as ComponentType })) as Module[Name];
 }
 
 export const screens: { [Name in RouteName]?: ScreenOf<Name> } = {
+  games: GamesScreen,
+  newGame: later(() => import('@/features/games/GameFormScreens'), 'NewGameScreen'),
+  game: later(() => import('@/features/games/GameScreen'), 'GameScreen'),
+  editGame: later(() => import('@/features/games/GameFormScreens'), 'EditGameScreen'),
+  play: PlayScreen,
+  finish: later(() => import('@/features/sessions/FinishScreen'), 'FinishScreen'),
+  log: later(() => import('@/features/sessions/DraftScreens'), 'LogScreen'),
   more: MoreScreen,
+  journal: later(() => import('@/features/sessions/JournalScreen'), 'JournalScreen'),
+  session: later(() => import('@/features/sessions/SessionScreen'), 'SessionScreen'),
+  editSession: later(() => import('@/features/sessions/DraftScreens'), 'EditSessionScreen'),
+  players: later(() => import('@/features/players/PlayersScreen'), 'PlayersScreen'),
+  player: later(() => import('@/features/players/PlayerScreen'), 'PlayerScreen'),
+  album: later(() => import('@/features/photos/AlbumScreen'), 'AlbumScreen'),
   settings: later(() => import('@/features/settings/SettingsScreen'), 'SettingsScreen'),
 };

@@ -12,6 +12,8 @@ export interface ChipProps {
   /** Makes it a checkbox, or a radio inside `Choice`. Without it the chip is a button. */
   selected?: boolean;
   role?: 'radio';
+  /** A button that looks selected. */
+  lit?: boolean;
   /** A small picture before the label. */
   lead?: ReactNode;
   /** Shows the picture alone. */
@@ -24,6 +26,7 @@ export interface ChipProps {
 export function Chip({
   label,
   selected,
+  lit = selected,
   role,
   lead,
   hideLabel,
@@ -38,14 +41,12 @@ export function Chip({
       aria-checked={selected}
       style={styles.tap}
     >
-      <View
-        style={[selected ? frames.amber : frames.panel, styles.face, hideLabel && styles.picture]}
-      >
+      <View style={[lit ? frames.amber : frames.panel, styles.face, hideLabel && styles.picture]}>
         {lead}
         {!hideLabel && (
           <Text
             variant="small"
-            colour={selected ? 'onAmber' : 'text'}
+            colour={lit ? 'onAmber' : 'text'}
             numberOfLines={1}
             style={styles.label}
           >
@@ -147,3 +148,11 @@ const styles = StyleSheet.create({
   picture: { minHeight: 38, paddingHorizontal: space.xs },
   label: { fontWeight: '600' },
 });
+
+/** The options for a list of keys, named from a dictionary. */
+export function optionsOf<T extends string | number>(
+  values: readonly T[],
+  labels?: Record<T, string>,
+): Option<T>[] {
+  return values.map((value) => ({ value, label: labels?.[value] ?? String(value) }));
+}

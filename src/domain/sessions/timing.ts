@@ -1,6 +1,6 @@
 import { FixedOffsetZone, type Zone } from 'luxon';
 import { DAY, MINUTE, type Clock } from '../time/clock';
-import { dayAt, instantAt, type Day, type TimeOfDay } from '../time/days';
+import { addDays, dayAt, instantAt, type Day, type TimeOfDay } from '../time/days';
 
 export const SHORTEST_MS = MINUTE;
 export const LONGEST_MS = DAY;
@@ -53,10 +53,14 @@ export function withStart(timing: Timing, day: Day, time: TimeOfDay | null, here
   return { ...moved, pauses: timing.pauses };
 }
 
-/** The start stays. An end before it gives a length of zero, which cannot be saved. */
-export function withEnd(timing: Timing, day: Day, time: TimeOfDay, here: Zone): Timing {
-  if (timing.startedAt === null) return timing;
-  let activeMs = instantAt(day, time, zoneOf(timing, here)) - timing.startedAt;
+/** Ends the session the first time after its start that the clocks show this time. */
+export function withEnd(timing: Timing, time: TimeOfDay, here: Zone): Timing {
+  const { day, startedAt } = timing;
+  if (startedAt === null) return timing;
+  const zone = zoneOf(timing, here);
+  const sameDay = instantAt(day, time, zone);
+  const end = sameDay > startedAt - MINUTE ? sameDay : instantAt(addDays(day, 1), time, zone);
+  let activeMs = end - startedAt;
   for (const pause of timing.pauses) {
     if (activeMs > pause.afterMs) activeMs = Math.max(pause.afterMs, activeMs - pause.lengthMs);
   }
@@ -80,4 +84,16 @@ export function timingProblem(
   const latest = endOf(timing) ?? startedAt ?? instantAt(day, { hour: 0, minute: 0 }, clock.zone());
   // Pickers work in whole minutes, so "just now" can lie a few seconds ahead.
   return latest >= clock.now() + MINUTE ? 'inFuture' : null;
+}
+
+/** With `keepsEnd` the session grows backwards, as one that has just been played does. */
+export function withLength(
+  timing: Timing,
+  activeMs: number | null,
+  keepsEnd: boolean,
+  here: Zone,
+): Timing {
+  const end = endOf(timing);
+  if (!keepsEnd || end === null) return { ...timing, activeMs };
+  return timingFrom(end - (activeMs ?? 0), activeMs ?? 0, here);
 }

@@ -16,9 +16,9 @@ export type Routes = {
   games: undefined;
   newGame: undefined;
   game: { id: string };
-  editGame: { id: string };
+  editGame: { id: string; lookUp?: 'now' };
   play: undefined;
-  finish: undefined;
+  finish: { then?: 'restart' } | undefined;
   log: { game?: string; like?: string } | undefined;
   dice: undefined;
   firstPlayer: undefined;

@@ -17,6 +17,8 @@ export const common = {
   loading: 'Loading…',
   tryAgain: 'Try again',
   nothingFound: 'Nothing found',
+  removeFilter: (name: string) => `Remove the filter: ${name}`,
+  suggestions: 'Suggestions',
   me: 'Me',
   guest: 'Guest',
   failed: (cause: string) => `That did not work, and nothing was changed. ${cause}`,

@@ -18,6 +18,8 @@ export const common: Dictionary['common'] = {
   loading: 'Загрузка…',
   tryAgain: 'Повторить',
   nothingFound: 'Ничего не нашлось',
+  removeFilter: (name) => `Убрать фильтр: ${name}`,
+  suggestions: 'Подсказки',
   me: 'Я',
   guest: 'Гость',
   failed: (cause) => `Не получилось, всё осталось как было. ${cause}`,

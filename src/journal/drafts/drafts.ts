@@ -2,6 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import { drafts } from '@/db/schema';
 import type { Journal, Reader, Tx } from '../journal';
 
+export interface OpenedDraft<T> {
+  key: string;
+  draft: T;
+  /** It holds typing that was left unsaved earlier. */
+  restored: boolean;
+}
+
 export async function readDraft<T>({ db }: Reader, key: string): Promise<T | null> {
   const row = await db.select().from(drafts).where(eq(drafts.key, key)).get();
   return row ? (JSON.parse(row.value) as T) : null;

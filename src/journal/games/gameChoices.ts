@@ -33,18 +33,19 @@ export async function findGame(
   return game ?? null;
 }
 
-/** Games to pick from, those last played or added first. */
+/** Last played or added first. An imported game must be played to rise, or a library would bury the rest. */
+export const recentFirst = desc(sql`coalesce(
+  (select coalesce(started_at, unixepoch(day) * 1000) from sessions
+    where game_id = games.id order by day desc, started_at desc limit 1),
+  iif(games.import_id is null, games.created_at, 0))`);
+
 export function gameChoices({ db }: Reader, search: string, page: Page): Promise<GameChoice[]> {
-  const lastPlayed = sql`(select coalesce(started_at, unixepoch(day) * 1000) from sessions
-    where game_id = games.id order by day desc, started_at desc limit 1)`;
-  // An imported library would otherwise bury the games that are being played.
-  const added = sql`iif(games.import_id is null, games.created_at, 0)`;
   const lastDay = sql<string | null>`(select max(day) from sessions where game_id = games.id)`;
   return db
     .select({ ...gameLabel, stopNote: games.stopNote, lastDay })
     .from(games)
     .where(sql`instr(${games.searchKey}, ${fold(search)})`)
-    .orderBy(desc(sql`coalesce(${lastPlayed}, ${added})`), games.searchKey)
+    .orderBy(recentFirst, games.searchKey)
     .limit(page.limit)
     .offset(page.offset);
 }

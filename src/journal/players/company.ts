@@ -2,8 +2,10 @@ import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { games, seats, sessions } from '@/db/schema';
 import { ME } from '@/domain/players/player';
+import { fold } from '@/domain/text/fold';
 import { gameLabel, type GameLabel } from '../games/gameChoices';
-import type { Reader } from '../journal';
+import type { Page, Reader } from '../journal';
+import { listPlayers, type Player } from './playerQueries';
 
 /** My record with one player. Wins and losses are mine. */
 export interface Company {
@@ -66,4 +68,36 @@ export function sharedGames({ db }: Reader, playerId: string): Promise<SharedGam
     .groupBy(games.id)
     .orderBy(desc(count()), desc(activeMs), games.searchKey)
     .limit(3);
+}
+
+export type Companion = Player & Omit<Company, 'playerId'>;
+
+async function withCompany(reader: Reader, people: Player[]): Promise<Companion[]> {
+  const records = await companyWith(
+    reader,
+    people.map(({ id }) => id),
+  );
+  const none = { sessions: 0, activeMs: 0, wins: 0, losses: 0, draws: 0 };
+  return people.map((player) => ({
+    ...player,
+    ...(records.find((it) => it.playerId === player.id) ?? none),
+  }));
+}
+
+/** Everyone but me, regulars first and the archived last. */
+export async function listCompanions(
+  reader: Reader,
+  search: string,
+  { offset, limit }: Page,
+): Promise<Companion[]> {
+  const key = fold(search);
+  const found = (await listPlayers(reader)).filter(
+    ({ id, searchKey }) => id !== ME && searchKey.includes(key),
+  );
+  return withCompany(reader, found.slice(offset, offset + limit));
+}
+
+export async function findCompanion(reader: Reader, id: string): Promise<Companion | null> {
+  const player = (await listPlayers(reader)).filter((it) => it.id === id && id !== ME);
+  return (await withCompany(reader, player))[0] ?? null;
 }

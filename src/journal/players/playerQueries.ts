@@ -13,7 +13,7 @@ export type Player = Pick<
   seatCount: number;
 };
 
-/** Everyone: me first, then by how often they play. */
+/** Everyone: me first, then by how often they play, and the archived last. */
 export function listPlayers({ db }: Reader): Promise<Player[]> {
   const seatCount = sql<number>`(select count(*) from seats where player_id = players.id)`.as(
     'seat_count',
@@ -21,5 +21,5 @@ export function listPlayers({ db }: Reader): Promise<Player[]> {
   return db
     .select({ ...playerLabel, searchKey: players.searchKey, archived: players.archived, seatCount })
     .from(players)
-    .orderBy(desc(eq(players.id, ME)), desc(seatCount), players.searchKey);
+    .orderBy(desc(eq(players.id, ME)), players.archived, desc(seatCount), players.searchKey);
 }

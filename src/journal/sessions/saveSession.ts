@@ -30,7 +30,7 @@ import {
 export type SaveProblem = TimingProblem | 'noGame' | 'invalidScore';
 
 export type SaveResult =
-  | { status: 'saved'; sessionId: string; rewards: Rewards }
+  | { status: 'saved'; sessionId: string; rewards: Rewards; before: StoredSession | null }
   /** A second press of Save, or a session that has been deleted meanwhile. */
   | { status: 'closed' }
   | { status: 'refused'; problem: SaveProblem };
@@ -132,7 +132,7 @@ export async function recordSession(tx: Tx, draft: SessionDraft): Promise<SaveRe
   };
   const rewards = await rewardSession(tx, played, session.source === 'import');
   await (draft.purpose === 'finish' ? clearTimer(tx) : removeDraft(tx, draft.key));
-  return { status: 'saved', sessionId: session.id, rewards };
+  return { status: 'saved', sessionId: session.id, rewards, before };
 }
 
 /** One transaction saves the session with its rewards and clears the timer. If it fails, the draft stays. */

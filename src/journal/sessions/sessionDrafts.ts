@@ -2,17 +2,11 @@ import { eq } from 'drizzle-orm';
 import { sessions } from '@/db/schema';
 import { draftSeat, type SessionDraft } from '@/domain/sessions/draft';
 import { hasOpponents } from '@/domain/sessions/result';
-import { putDraft, readDraft } from '../drafts/drafts';
+import { putDraft, readDraft, type OpenedDraft } from '../drafts/drafts';
 import type { Journal, Reader } from '../journal';
 import { getTimer } from '../timer/storedTimer';
 import { logKey, newDraft } from './newDraft';
 import { readSession } from './storedSession';
-
-export interface OpenedDraft {
-  draft: SessionDraft;
-  /** It holds typing that was left unsaved earlier. */
-  restored: boolean;
-}
 
 export function editKey(sessionId: string): string {
   return `edit:${sessionId}`;
@@ -22,17 +16,25 @@ export async function openLog(
   reader: Reader,
   gameId: string | null,
   tableOf?: string,
-): Promise<OpenedDraft> {
-  const stored = await readDraft<SessionDraft>(reader, logKey(gameId));
-  return { draft: stored ?? (await newDraft(reader, gameId, tableOf)), restored: stored !== null };
+): Promise<OpenedDraft<SessionDraft>> {
+  const key = logKey(gameId);
+  const stored = await readDraft<SessionDraft>(reader, key);
+  return {
+    key,
+    draft: stored ?? (await newDraft(reader, gameId, tableOf)),
+    restored: stored !== null,
+  };
 }
 
-export async function openEdit(reader: Reader, sessionId: string): Promise<OpenedDraft | null> {
+export async function openEdit(
+  reader: Reader,
+  sessionId: string,
+): Promise<OpenedDraft<SessionDraft> | null> {
   const stored = await readSession(reader, sessionId);
   if (!stored) return null;
   const key = editKey(sessionId);
   const typed = await readDraft<SessionDraft>(reader, key);
-  if (typed) return { draft: typed, restored: true };
+  if (typed) return { key, draft: typed, restored: true };
   const { session, seats, moments, photos } = stored;
   const { day, startedAt, utcOffset, activeMs, pauses, gameId, source, mode, scoring, outcome } =
     session;
@@ -61,7 +63,7 @@ export async function openEdit(reader: Reader, sessionId: string): Promise<Opene
     scoreSheet: session.scoreSheet,
     gameChanges: {},
   };
-  return { draft, restored: false };
+  return { key, draft, restored: false };
 }
 
 /** Whether the draft's session has yet to be saved or, for an edit, is still there. */

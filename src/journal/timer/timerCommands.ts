@@ -115,3 +115,14 @@ export function restoreTimer(journal: Journal, { timer, draft }: DiscardedTimer)
     return true;
   });
 }
+
+/** Adds to the running session's draft, ahead of the finish form. */
+export function noteWhilePlaying(journal: Journal, change: Partial<SessionDraft>): Promise<void> {
+  return journal.write(
+    async (tx) => {
+      const draft = await readDraft<SessionDraft>(tx, TIMER_DRAFT);
+      if (draft) await putDraft(tx, TIMER_DRAFT, { ...draft, ...change });
+    },
+    { quiet: true },
+  );
+}

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useT } from '@/i18n/useT';
+import { keepCover } from '@/journal/games/covers';
+import type { Journal } from '@/journal/journal';
+import { openCatalogue } from '@/platform/catalogue';
+import type { CatalogueHit } from '@/platform/catalogue/Catalogue';
+
+const PAUSE_MS = 400;
+const FEWEST_LETTERS = 2;
+
+export type Lookup = CatalogueHit[] | 'idle' | 'searching' | 'unavailable';
+
+/** Looks a title up once typing has stopped. Null asks nothing, and a reply to an older title is dropped. */
+export function useLookup(typed: string | null): Lookup {
+  const { language } = useT();
+  const title = typed?.trim() ?? '';
+  const wanted = title.length >= FEWEST_LETTERS;
+  const [settled, setSettled] = useState('');
+  useEffect(() => {
+    const timeout = setTimeout(() => setSettled(title), PAUSE_MS);
+    return () => clearTimeout(timeout);
+  }, [title]);
+  const { data, isError } = useQuery({
+    queryKey: ['catalogue', language, title],
+    queryFn: async ({ signal }) => (await openCatalogue()).search(title, language, signal),
+    enabled: wanted && settled === title,
+    staleTime: 'static',
+    gcTime: 0,
+    throwOnError: false,
+  });
+  if (!wanted) return 'idle';
+  return data ?? (isError ? 'unavailable' : 'searching');
+}
+
+/** A cover that cannot be had now is asked for again when the game is next opened. */
+export function fetchCover(journal: Journal, gameId: string): Promise<void> {
+  return keepCover(journal, gameId, async (url) => (await openCatalogue()).cover(url)).catch(
+    () => undefined,
+  );
+}

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+import { withFound, type Facts, type GameForm } from '@/domain/games/gameForm';
+import { useT } from '@/i18n/useT';
+import { fillInGame } from '@/journal/games/covers';
+import { openCatalogue } from '@/platform/catalogue';
+import type { CatalogueHit } from '@/platform/catalogue/Catalogue';
+import { useCommand } from '../shell/useCommand';
+import type { Change } from '../shell/useKept';
+
+export interface Pick {
+  pick(hit: CatalogueHit): Promise<void>;
+  /** From now on, details that arrive go to the saved game instead of the form. */
+  markSaved(): void;
+  picked: CatalogueHit | null;
+  failed: boolean;
+}
+
+/** Fills the form from a catalogue hit at once, and again when its details have come. */
+export function usePick(gameId: string, change: Change<GameForm>): Pick {
+  const { language } = useT();
+  const run = useCommand();
+  const saved = useRef(false);
+  const [picked, setPicked] = useState<CatalogueHit | null>(null);
+  const [failed, setFailed] = useState(false);
+
+  const pick = async (hit: CatalogueHit): Promise<void> => {
+    setPicked(hit);
+    setFailed(false);
+    const known: Partial<Facts> = {
+      ...(hit.kind && { kind: hit.kind }),
+      year: String(hit.year ?? ''),
+      genres: hit.genres,
+      maker: '',
+      cover: { path: null, source: null },
+    };
+    change((form) => ({ ...withFound(form, known), title: hit.title, catalogueId: hit.id }));
+    const details = await openCatalogue()
+      .then((catalogue) => catalogue.details(hit, language))
+      .catch(() => null);
+    if (!details) return setFailed(true);
+    const rest = {
+      maker: details.maker ?? '',
+      genres: details.genres,
+      cover: { path: null, source: details.coverUrl },
+    };
+    if (saved.current) await run(fillInGame, gameId, hit.id, rest);
+    else change((form) => (form.catalogueId === hit.id ? withFound(form, rest) : {}));
+  };
+
+  return { pick, picked, failed, markSaved: () => void (saved.current = true) };
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { activeMs, isRunning, type Timer } from '@/domain/sessions/timer';
+import { useT } from '@/i18n/useT';
+import { Text, type TextProps } from '@/ui/Text';
+import { useNow } from '../shell/useNow';
+
+const TICK_MS = 250;
+
+/** The only thing that a tick redraws. */
+export function Stopwatch({
+  timer,
+  variant,
+}: { timer: Timer } & Pick<TextProps, 'variant'>): ReactNode {
+  const t = useT();
+  const running = isRunning(timer);
+  const now = useNow(running ? TICK_MS : null);
+  return (
+    <Text
+      role="timer"
+      variant={variant}
+      colour={running ? 'amber' : 'muted'}
+      numberOfLines={1}
+      style={{ flexShrink: 0 }}
+    >
+      {t.format.stopwatch(activeMs(timer, now))}
+    </Text>
+  );
+}

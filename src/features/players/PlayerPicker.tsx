@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { fold } from '@/domain/text/fold';
+import { useT } from '@/i18n/useT';
+import { addPlayer } from '@/journal/players/playerCommands';
+import type { Player } from '@/journal/players/playerQueries';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { SearchField } from '@/ui/Field';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useCommand } from '../shell/useCommand';
+import { useOnce } from '../shell/useOnce';
+import { usePlayers } from './usePlayers';
+
+export interface PlayerPickerProps {
+  title: string;
+  /** Which players are offered. */
+  offers: (player: Player) => boolean;
+  /** Lets a typed name become a new player. */
+  adds?: boolean;
+  onPick: (playerId: string) => unknown;
+  /** Called after a pick too. */
+  onClose: () => void;
+}
+
+export function PlayerPicker({
+  title,
+  offers,
+  adds,
+  onPick,
+  onClose,
+}: PlayerPickerProps): ReactNode {
+  const t = useT();
+  const run = useCommand();
+  const { all } = usePlayers();
+  const [search, setSearch] = useState('');
+  const key = fold(search);
+  const found = all?.filter(
+    (player) => offers(player) && (player.searchKey || fold(player.name)).includes(key),
+  );
+  const namesake = all?.find((player) => player.searchKey === key);
+  const canAdd = adds && key !== '';
+
+  const pick = (id: string): unknown => {
+    onClose();
+    return onPick(id);
+  };
+  const add = useOnce(async () => {
+    const added = await run(addPlayer, { name: search });
+    if (added) pick(added.value);
+  });
+  const submit = (): unknown =>
+    namesake ? offers(namesake) && pick(namesake.id) : canAdd && add();
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <SearchField
+        label={adds ? t.players.findOrAdd : undefined}
+        value={search}
+        onChange={setSearch}
+        onSubmitEditing={submit}
+        autoCapitalize="words"
+        autoFocus={found?.length === 0}
+      />
+      {canAdd && namesake && (
+        <Text variant="small" colour="amber">
+          {t.players.sameName(namesake.name)}
+        </Text>
+      )}
+      {canAdd && (
+        <Button
+          icon="plus"
+          look={namesake ? 'plain' : 'primary'}
+          label={t.players.addNamed(search.trim())}
+          onPress={add}
+        />
+      )}
+      <List
+        flush
+        pages={{ items: found }}
+        keyExtractor={(player) => player.id}
+        empty={
+          !canAdd && (
+            <Text colour="muted">{adds ? t.players.typeToAdd : t.common.nothingFound}</Text>
+          )
+        }
+        row={(player) => (
+          <Row
+            title={player.name}
+            spoken={player.name}
+            lead={<Avatar name={player.name} colour={player.colour} />}
+            trail={null}
+            onPress={() => pick(player.id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

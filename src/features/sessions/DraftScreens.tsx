@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { SessionDraft } from '@/domain/sessions/draft';
+import { useT } from '@/i18n/useT';
+import type { OpenedDraft } from '@/journal/drafts/drafts';
+import { openEdit, openLog } from '@/journal/sessions/sessionDrafts';
+import type { ScreenProps } from '../shell/routes';
+import { StoredForm } from '../shell/StoredForm';
+import { SessionForm } from './form/SessionForm';
+
+function form({ draft }: OpenedDraft<SessionDraft>, notice: ReactNode): ReactNode {
+  return <SessionForm initial={draft} notice={() => notice} />;
+}
+
+export function LogScreen({ route: { params } }: ScreenProps<'log'>): ReactNode {
+  return (
+    <StoredForm
+      title={useT().sessions.titles.log}
+      open={openLog}
+      args={[params?.game ?? null, params?.like]}
+    >
+      {form}
+    </StoredForm>
+  );
+}
+
+export function EditSessionScreen({ route }: ScreenProps<'editSession'>): ReactNode {
+  return (
+    <StoredForm title={useT().sessions.titles.edit} open={openEdit} args={[route.params.id]}>
+      {form}
+    </StoredForm>
+  );
+}

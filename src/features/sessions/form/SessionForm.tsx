@@ -1,0 +1,97 @@
+import { useState, type ReactNode } from 'react';
+import type { SessionDraft } from '@/domain/sessions/draft';
+import { useT } from '@/i18n/useT';
+import { findGame } from '@/journal/games/gameChoices';
+import { restoreSession } from '@/journal/sessions/deleteSession';
+import { usualPlay } from '@/journal/sessions/newDraft';
+import { saveSession, type SaveProblem } from '@/journal/sessions/saveSession';
+import { keepSessionDraft } from '@/journal/sessions/sessionDrafts';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { Notice } from '@/ui/states';
+import { useToast } from '@/ui/Toast';
+import { GameCover } from '../../games/GameCover';
+import { GamePicker } from '../../games/GamePicker';
+import { useRewardMoment } from '../../rewards/RewardMoment';
+import { Screen } from '../../shell/Screen';
+import { useCommand } from '../../shell/useCommand';
+import { useGo } from '../../shell/useGo';
+import { useKept } from '../../shell/useKept';
+import { useOnce } from '../../shell/useOnce';
+import { useRead } from '../../shell/useRead';
+import { DetailFields } from './DetailFields';
+import { WhenFields } from './WhenFields';
+
+export interface SessionFormProps {
+  initial: SessionDraft;
+  /** Above the fields. */
+  notice?: (draft: SessionDraft) => ReactNode;
+  actions?: ReactNode;
+  onSaved?: (draft: SessionDraft) => unknown;
+}
+
+/** The one form for finishing, logging and editing. It is stored as it is typed. */
+export function SessionForm({ initial, notice, actions, onSaved }: SessionFormProps): ReactNode {
+  const t = useT();
+  const go = useGo();
+  const run = useCommand();
+  const toast = useToast();
+  const celebrate = useRewardMoment();
+  const [picking, setPicking] = useState(false);
+  const [problem, setProblem] = useState<SaveProblem | null>(null);
+  const [draft, change] = useKept(initial, (typed) => {
+    setProblem(null);
+    return run(keepSessionDraft, typed);
+  });
+  const game = useRead(findGame, draft.gameId ?? '');
+
+  const pickGame = async (gameId: string): Promise<void> => {
+    // Only a form that had no game takes on its usual table. Otherwise what was typed stays.
+    const usual = draft.gameId === null ? (await run(usualPlay, gameId))?.value : null;
+    change({ gameId, gameChanges: {}, ...(usual && { ...usual.table, location: usual.location }) });
+  };
+
+  const save = useOnce(async () => {
+    const result = (await run(saveSession, draft))?.value;
+    if (!result) return;
+    if (result.status === 'refused') return setProblem(result.problem);
+    go.back();
+    if (result.status === 'closed') return;
+    const { rewards, before } = result;
+    if (before) toast({ text: t.sessions.changed, undo: () => run(restoreSession, before) });
+    celebrate(rewards);
+    await onSaved?.(draft);
+  });
+
+  return (
+    <Screen
+      title={t.sessions.titles[draft.purpose]}
+      actions={actions}
+      footer={
+        <>
+          {problem && <Notice tone="problem" text={t.sessions.problems[problem]} />}
+          <Button look="primary" icon="check" label={t.common.save} onPress={save} />
+        </>
+      }
+    >
+      {notice?.(draft)}
+      {game && (
+        <Row
+          title={game.title}
+          detail={t.common.kinds[game.kind]}
+          spoken={t.sessions.changeGame(game.title)}
+          lead={<GameCover game={game} size={48} />}
+          trail={<Icon name="swap" colour="amber" scale={1.5} />}
+          onPress={() => setPicking(true)}
+        />
+      )}
+      {(game === null || draft.gameId === null) && (
+        <Button big icon="search" label={t.sessions.chooseGame} onPress={() => setPicking(true)} />
+      )}
+      <WhenFields draft={draft} change={change} />
+      {game && <DetailFields key={game.id} draft={draft} change={change} game={game} />}
+      {picking && <GamePicker adds onPick={pickGame} onClose={() => setPicking(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+import { looksForgotten } from '@/domain/sessions/timer';
+import {
+  endOf,
+  timingProblem,
+  withEnd,
+  withLength,
+  withStart,
+  zoneOf,
+} from '@/domain/sessions/timing';
+import { addDays, timeOfDayAt, type Day, type TimeOfDay } from '@/domain/time/days';
+import { useT } from '@/i18n/useT';
+import { overlappingGame } from '@/journal/sessions/listSessions';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Chip';
+import { Emblem, Icon } from '@/ui/Icon';
+import { Inline, Stack } from '@/ui/layout';
+import { DayPicker, TimePicker } from '@/ui/pickers';
+import { Row } from '@/ui/Row';
+import { Notice } from '@/ui/states';
+import { useJournal, useToday } from '../../shell/useJournal';
+import { useRead } from '../../shell/useRead';
+import { describeLength, describeStart } from '../describe';
+import type { FieldsProps } from './fields';
+import { LengthFields } from './LengthFields';
+
+const EVENING = { hour: 19, minute: 0 };
+
+function Pickers({ draft, change }: FieldsProps): ReactNode {
+  const t = useT();
+  const today = useToday();
+  const here = useJournal().clock.zone();
+  const { timing } = draft;
+  const start = timing.startedAt === null ? null : timeOfDayAt(timing.startedAt, timing.utcOffset);
+  const end = endOf(timing);
+  const setStart = (day: Day, time: TimeOfDay | null): void =>
+    change({ timing: withStart(timing, day, time, here), keepsEnd: false });
+  const days = [today, addDays(today, -1)].map((value) => ({
+    value,
+    label: t.format.day(value, today),
+  }));
+  return (
+    <>
+      <Inline gap="xs" align="flex-end">
+        <DayPicker
+          label={t.sessions.date}
+          value={timing.day}
+          latest={today}
+          onChange={(day) => setStart(day, start)}
+        />
+        {start ? (
+          <TimePicker
+            label={t.sessions.startTime}
+            value={start}
+            onChange={(time) => setStart(timing.day, time)}
+          />
+        ) : (
+          <Button
+            fill
+            label={t.sessions.addStartTime}
+            onPress={() => setStart(timing.day, EVENING)}
+          />
+        )}
+      </Inline>
+      {draft.purpose === 'log' && (
+        <Choice
+          bare
+          label={t.sessions.when}
+          options={days}
+          value={timing.day}
+          onChange={(day) => setStart(day, start)}
+        />
+      )}
+      <Inline gap="xs" align="flex-end">
+        <Inline fill gap="xs">
+          <LengthFields
+            activeMs={timing.activeMs}
+            onChange={(activeMs) =>
+              change({ timing: withLength(timing, activeMs, draft.keepsEnd, here) })
+            }
+          />
+        </Inline>
+        {end !== null && (
+          <TimePicker
+            label={t.sessions.endTime}
+            value={timeOfDayAt(end, zoneOf(timing, here).offset(end))}
+            onChange={(time) => change({ timing: withEnd(timing, time, here), keepsEnd: false })}
+          />
+        )}
+      </Inline>
+    </>
+  );
+}
+
+/** A measured session shows its time in a line, unless there is something to correct. */
+export function WhenFields({ draft, change }: FieldsProps): ReactNode {
+  const t = useT();
+  const today = useToday();
+  const { clock } = useJournal();
+  const { timing, knownTiming, purpose } = draft;
+  const forgotten = purpose === 'finish' && looksForgotten(knownTiming ?? timing);
+  const problem = timingProblem(timing, knownTiming, clock);
+  const [open, setOpen] = useState(purpose !== 'finish' || forgotten || problem !== null);
+  const overlap = useRead(overlappingGame, draft.sessionId, timing);
+  return (
+    <Stack>
+      {forgotten && <Notice tone="warning" text={t.sessions.forgotten} />}
+      {open ? (
+        <Pickers draft={draft} change={change} />
+      ) : (
+        <Row
+          title={describeLength(timing.activeMs, t)}
+          detail={describeStart(timing, today, t)}
+          lead={<Emblem name="play" scale={3} />}
+          trail={<Icon name="edit" colour="amber" scale={1.5} label={t.sessions.correctTime} />}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {overlap && <Notice text={t.sessions.overlap(overlap)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Dictionary } from '../dictionary';
+import { counted, format } from './format';
+
+export const play: Dictionary['play'] = {
+  start: 'Начать',
+  startSession: 'Начать сессию',
+  startGame: (title) => `Начать: ${title}`,
+  logPast: 'Записать прошлую сессию',
+  recent: 'В одно касание',
+  latest: 'Последние сессии',
+  wholeJournal: 'Дневник',
+  firstGame: 'Запустите таймер для любой игры или запишите уже сыгранную.',
+  neverPlayed: 'Ещё не играли',
+  stoppedAt: (note) => `Место остановки: ${note}`,
+  began: 'Начало',
+  now: 'Сейчас',
+  ago: (ms) => `${format.duration(ms)} назад`,
+  busy: 'Таймер уже идёт. Сначала завершите ту сессию.',
+  running: 'Игра идёт',
+  paused: 'На паузе',
+  unsaved: 'Ещё не сохранено',
+  since: (time) => `Начало в ${time}`,
+  pause: 'Пауза',
+  resume: 'Продолжить',
+  finish: 'Завершить',
+  discard: 'Сбросить',
+  discarded: 'Таймер сброшен',
+  breakGold: (gold) => `Хороший перерыв: +${counted(gold, 'монета', 'монеты', 'монет')}`,
+  openTimer: (title) => `Открыть таймер: ${title}`,
+  longPause: {
+    title: 'Новая сессия?',
+    text: (pause) =>
+      `Таймер стоит на паузе уже ${pause}. Сохраните прежнюю сессию, и следом начнётся новая.`,
+    fresh: 'Сохранить и начать',
+    same: 'Продолжить прежнюю',
+  },
+  pickGame: 'Во что играем?',
+  findOrAdd: 'Найти или добавить игру',
+  addNamed: (title) => `Добавить «${title}» как`,
+  typeToAdd: 'Введите название, чтобы добавить первую игру.',
+};

@@ -1,0 +1,47 @@
+import type { Dictionary } from '../dictionary';
+
+export const players: Dictionary['players'] = {
+  add: 'Добавить игрока',
+  edit: 'Изменить игрока',
+  name: 'Имя',
+  nameMissing: 'Введите имя.',
+  colour: 'Цвет',
+  colours: {
+    amber: 'Янтарный',
+    coral: 'Коралловый',
+    sky: 'Голубой',
+    lime: 'Салатовый',
+    violet: 'Сиреневый',
+    teal: 'Бирюзовый',
+    pink: 'Розовый',
+    orange: 'Оранжевый',
+    steel: 'Стальной',
+    cream: 'Кремовый',
+  },
+  sameName: (name) =>
+    `Игрок с именем «${name}» уже есть. Если это другой человек, просто сохраните.`,
+  findOrAdd: 'Найти или добавить игрока',
+  addNamed: (name) => `Добавить «${name}»`,
+  typeToAdd: 'Введите имя, чтобы добавить игрока.',
+  empty: {
+    title: 'За столом пусто',
+    text: 'Добавьте тех, с кем играете, и узнаете, сколько часов вы провели вместе и кто впереди.',
+  },
+  player: 'Игрок',
+  together: 'Вместе',
+  sessionsTogether: 'Сессии',
+  record: 'Мой счёт',
+  recordOf: (wins, losses, draws) => `${wins}–${losses}–${draws}`,
+  recordHint: 'Победы, поражения и ничьи в тех сессиях, где вы играли друг против друга.',
+  nothingShared: 'Общих сессий пока нет',
+  sharedGames: 'Чаще всего',
+  archived: 'В архиве',
+  archive: 'В архив',
+  unarchive: 'Из архива',
+  archivedNote: 'В архиве: остаётся в старых сессиях и не предлагается для новых.',
+  merge: 'Объединить',
+  mergeWith: 'С кем объединить?',
+  mergeQuestion: (gone, kept) =>
+    `Все сессии игрока «${gone}» получит «${kept}», а запись «${gone}» исчезнет из списка. Отменить это нельзя.`,
+  deleteQuestion: (name) => `У игрока «${name}» нет сессий. Запись исчезнет из списка.`,
+};
