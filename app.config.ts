@@ -4,6 +4,12 @@ import { version } from './package.json';
 const APP_ID = 'app.gamesessiondiary';
 const NIGHT = '#1b1226';
 
+/** Google Play reviews the right to read photos. Without it, screenshots come from the picker only. */
+const photoScanPermissions =
+  process.env.EXPO_PUBLIC_PHOTO_SCAN === 'off'
+    ? ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED']
+    : [];
+
 const config: ExpoConfig = {
   name: 'Game Session Diary',
   slug: 'game-session-diary',
@@ -24,6 +30,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
+      ...photoScanPermissions,
     ],
   },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },

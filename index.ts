@@ -1,4 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
+import { catchUp } from '@/app/catchUp';
+import { defineBackgroundWork } from '@/platform/background';
 
+defineBackgroundWork(catchUp);
 registerRootComponent(App);

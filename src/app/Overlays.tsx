@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
+import { BreakPrompt } from '@/features/breaks/BreakPrompt';
+import { useUsageRefresh } from '@/features/phoneGames/useUsageRefresh';
 import { ToastHost } from '@/ui/Toast';
 
 /** What floats over every screen, or works behind them all. */
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
-  return <ToastHost>{children}</ToastHost>;
+  useUsageRefresh();
+  return (
+    <ToastHost>
+      {children}
+      <BreakPrompt />
+    </ToastHost>
+  );
 }

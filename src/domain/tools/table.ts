@@ -64,3 +64,10 @@ export function laidFor(table: Table, sessionId: string, { seats, scoring }: Dra
     laidFor: sessionId,
   };
 }
+
+export function withGuestNamed(table: Table, seat: number, guestName: string): Table {
+  return {
+    ...table,
+    seats: table.seats.map((it, at) => (at === seat ? { ...it, guestName } : it)),
+  };
+}

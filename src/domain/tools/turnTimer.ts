@@ -1,7 +1,9 @@
 import { SECOND } from '../time/clock';
 
-export const MIN_TURN_SECONDS = 5;
-export const MAX_TURN_SECONDS = 3600;
+/** The lengths of a turn that are offered, in seconds. */
+export const turnLengths = [
+  5, 10, 15, 20, 30, 45, 60, 90, 120, 150, 180, 240, 300, 420, 600, 900, 1200, 1800, 3600,
+];
 
 /** Only instants are kept, so a locked screen or a killed app cannot stop or skew the clock. */
 export type TurnClock =
@@ -21,9 +23,7 @@ export interface TurnTimer {
 }
 
 export function readyTurnTimer(seconds: number, seat = 0): TurnTimer {
-  if (!Number.isInteger(seconds) || seconds < MIN_TURN_SECONDS || seconds > MAX_TURN_SECONDS) {
-    throw new RangeError(`A turn lasts ${MIN_TURN_SECONDS} to ${MAX_TURN_SECONDS} seconds`);
-  }
+  if (!turnLengths.includes(seconds)) throw new RangeError(`No turn lasts ${seconds} seconds`);
   return { seconds, seat, turn: 1, clock: { state: 'ready' } };
 }
 

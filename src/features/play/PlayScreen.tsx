@@ -3,12 +3,14 @@ import { useT } from '@/i18n/useT';
 import { getTimer } from '@/journal/timer/storedTimer';
 import { IconButton } from '@/ui/Button';
 import { Loading } from '@/ui/states';
+import { PhoneGamesRow } from '../phoneGames/PhoneGamesRow';
 import { LatestSessions } from '../sessions/LatestSessions';
 import { Screen } from '../shell/Screen';
 import { useScreenFocus } from '../shell/screenFocus';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
+import { TableTools } from '../tools/TableTools';
 import { LiveNotes } from './LiveNotes';
 import { RunningSession } from './RunningSession';
 import { StartPanel } from './StartPanel';
@@ -39,6 +41,8 @@ export function PlayScreen(): ReactNode {
       {timer === undefined && <Loading />}
       {timer === null && <StartPanel />}
       {timer && <RunningSession timer={timer} />}
+      {timer !== undefined && <TableTools />}
+      {timer !== undefined && <PhoneGamesRow />}
       {timer && focused && <LiveNotes key={timer.sessionId} />}
       {timer === null && <LatestSessions filter={{}} />}
     </Screen>

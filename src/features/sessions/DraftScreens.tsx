@@ -18,7 +18,7 @@ export function LogScreen({ route: { params } }: ScreenProps<'log'>): ReactNode 
       open={openLog}
       args={[params?.game ?? null, params?.like]}
     >
-      {form}
+      {(opened, notice) => form(opened, params?.from !== 'sheet' && notice)}
     </StoredForm>
   );
 }

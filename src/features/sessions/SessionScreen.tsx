@@ -21,6 +21,7 @@ import { PendingScreen, Screen } from '../shell/Screen';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
+import { SavedSheet } from '../tools/sheet/SavedSheet';
 import { SessionFacts } from './SessionFacts';
 import { seatDetail } from './describe';
 
@@ -109,6 +110,7 @@ export function SessionScreen({ route }: ScreenProps<'session'>): ReactNode {
           </Stack>
         </Section>
       )}
+      {session.scoreSheet && <SavedSheet sheet={session.scoreSheet} />}
       {session.note !== null && (
         <Panel look="timber">
           <Inline align="flex-start" gap="m">

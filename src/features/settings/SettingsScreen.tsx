@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
 import { Choice } from '@/ui/Chip';
 import { Section } from '@/ui/Section';
+import { BreakSettings } from '../breaks/BreakSettings';
 import { CatalogueSettings } from '../games/CatalogueSettings';
 import { Screen } from '../shell/Screen';
 import { useSettings } from './useSettings';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
           onChange={(language) => change({ language })}
         />
       </Section>
+      <BreakSettings />
       <CatalogueSettings />
     </Screen>
   );

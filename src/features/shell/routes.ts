@@ -19,7 +19,7 @@ export type Routes = {
   editGame: { id: string; lookUp?: 'now' };
   play: undefined;
   finish: { then?: 'restart' } | undefined;
-  log: { game?: string; like?: string } | undefined;
+  log: { game?: string; like?: string; from?: 'sheet' } | undefined;
   dice: undefined;
   firstPlayer: undefined;
   turnTimer: undefined;

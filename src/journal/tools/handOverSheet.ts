@@ -7,6 +7,7 @@ import { putDraft } from '../drafts/drafts';
 import type { Journal } from '../journal';
 import { openLog } from '../sessions/sessionDrafts';
 import { tally } from '../tallies/tally';
+import { finishTimer } from '../timer/timerCommands';
 import { TABLE_DRAFT } from './table';
 
 /** A sheet filled in quicker than this was a final count, and says nothing of the game's length. */
@@ -45,4 +46,13 @@ export async function logFromSheet(
   const activeMs = timed ? keptMs : draft.timing.activeMs;
   const timing = timingFrom(now - (activeMs ?? 0), activeMs, journal.clock.zone());
   return handOverSheet(journal, sheet, { ...draft, timing });
+}
+
+/** Finishes the running session with the sheet on its form. Null when none is running. */
+export async function finishWithSheet(
+  journal: Journal,
+  sheet: NamedSheet,
+): Promise<SessionDraft | null> {
+  const draft = await finishTimer(journal);
+  return draft && handOverSheet(journal, sheet, draft);
 }

@@ -5,7 +5,7 @@ import { defineBackgroundWork, scheduleBackgroundWork } from '.';
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(),
+  registerTaskAsync: jest.fn(async () => {}),
 }));
 
 test('the task that is registered is the one defined, and it reports how the work went', async () => {

@@ -18,6 +18,7 @@ export function defineBackgroundWork(work: () => Promise<void>): void {
   });
 }
 
+/** The task is a bonus, so a system that refuses it is no fault. */
 export function scheduleBackgroundWork(): Promise<void> {
-  return registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
+  return registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }).catch(() => undefined);
 }

@@ -2,7 +2,10 @@ import { Platform } from 'react-native';
 import { photoLibrary } from '@/testing/photoLibrary';
 import { openDeviceImages } from '.';
 
-jest.mock('expo-media-library', () => require('@/testing/photoLibrary').mediaLibraryStandIn);
+jest.mock(
+  'expo-media-library',
+  () => jest.requireActual('@/testing/photoLibrary').mediaLibraryStandIn,
+);
 
 const android = Platform.OS === 'android';
 const images = openDeviceImages();

@@ -12,7 +12,9 @@ import { Field } from '@/ui/Field';
 import { Emblem } from '@/ui/Icon';
 import { Stack } from '@/ui/layout';
 import { Toggle } from '@/ui/Row';
+import { SessionScreenshots } from '../../screenshots/SessionScreenshots';
 import { useRead } from '../../shell/useRead';
+import { SheetOffer } from '../../tools/sheet/SheetOffer';
 import { NoteAndPhotos } from '../NoteAndPhotos';
 import type { FieldsProps } from './fields';
 import { MomentFields } from './MomentFields';
@@ -62,7 +64,10 @@ export function DetailFields({ draft, change, game }: FieldsProps & { game: Game
   );
   return (
     <>
-      {(all || table || seated) && <TableFields draft={draft} change={change} />}
+      {draft.purpose === 'finish' && <SheetOffer draft={draft} change={change} />}
+      {(all || table || seated || draft.scoreSheet) && (
+        <TableFields draft={draft} change={change} />
+      )}
       {!hasOpponents(mode) && (
         <Choice
           label={t.sessions.outcome}
@@ -99,6 +104,7 @@ export function DetailFields({ draft, change, game }: FieldsProps & { game: Game
         onClear={() => change({ mood: null })}
       />
       <NoteAndPhotos value={draft} change={change} />
+      <SessionScreenshots draft={draft} change={change} />
       {(all || had.location !== '') && <LocationField draft={draft} change={change} />}
       {(all || had.leftOut) && (
         <Toggle

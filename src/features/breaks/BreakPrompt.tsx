@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { creatureFrames } from '@/art/creatures';
+import { STARTER } from '@/domain/creatures/speciesIds';
+import { isRunning } from '@/domain/sessions/timer';
+import { useT } from '@/i18n/useT';
+import { getTimer } from '@/journal/timer/storedTimer';
+import { pauseTimer } from '@/journal/timer/timerCommands';
+import { feel } from '@/platform/haptics';
+import { Button } from '@/ui/Button';
+import { Inline, Panel, Stack } from '@/ui/layout';
+import { PixelArt } from '@/ui/PixelArt';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { useCommand } from '../shell/useCommand';
+import { useRead } from '../shell/useRead';
+import { useSessionNotices } from './useSessionNotices';
+
+/** The pet's one suggestion, over whatever screen is open. It blocks nothing. */
+export function BreakPrompt(): ReactNode {
+  const t = useT();
+  const run = useCommand();
+  const { top } = useSafeAreaInsets();
+  const timer = useRead(getTimer);
+  const [promptedFor, setPromptedFor] = useState<string | null>(null);
+  useSessionNotices(timer, (sessionId) => {
+    feel('fanfare');
+    AccessibilityInfo.announceForAccessibility(t.phone.breaks.title);
+    setPromptedFor(sessionId);
+  });
+
+  // Pausing or finishing anywhere is an answer too.
+  const open = timer && timer.sessionId === promptedFor && isRunning(timer);
+  if (promptedFor !== null && !open) setPromptedFor(null);
+  if (!open) return null;
+  const words = t.phone.breaks;
+  return (
+    <View style={[styles.place, { top: top + space.xs }]}>
+      <Panel look="lit" testID="break-prompt" role="status" style={styles.prompt}>
+        <Inline align="flex-start">
+          <PixelArt grid={creatureFrames(STARTER, 1).blink} scale={2} />
+          <Stack fill gap="xs">
+            <Text variant="button" colour="amber">
+              {words.title}
+            </Text>
+            <Text variant="small">{words.text}</Text>
+            <Text variant="small" colour="muted">
+              {words.gold}
+            </Text>
+          </Stack>
+        </Inline>
+        <Inline wrap gap="xs">
+          <Button fill label={words.playOn} onPress={() => setPromptedFor(null)} />
+          <Button fill look="primary" label={words.take} onPress={() => run(pauseTimer)} />
+        </Inline>
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.s,
+    right: space.s,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  prompt: { width: '100%', maxWidth: 480 },
+});

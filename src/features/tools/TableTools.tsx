@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useT } from '@/i18n/useT';
+import { Emblem } from '@/ui/Icon';
+import { Inline, Panel } from '@/ui/layout';
+import { Section } from '@/ui/Section';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { useGo } from '../shell/useGo';
+
+const tools = ['dice', 'firstPlayer', 'turnTimer', 'scoreSheet'] as const;
+
+export function TableTools(): ReactNode {
+  const t = useT();
+  const go = useGo();
+  return (
+    <Section title={t.tools.title}>
+      <Inline wrap gap="xs" align="stretch">
+        {tools.map((tool) => (
+          <Tap
+            key={tool}
+            label={t.tools.names[tool]}
+            onPress={() => go.to(tool)}
+            style={styles.tile}
+          >
+            <Panel look="raised" justify="center" style={styles.face}>
+              <Inline>
+                <Emblem name={tool} />
+                <Text variant="label" fill>
+                  {t.tools.names[tool]}
+                </Text>
+              </Inline>
+            </Panel>
+          </Tap>
+        ))}
+      </Inline>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '45%', flexGrow: 1 },
+  face: { flexGrow: 1, paddingHorizontal: space.s },
+});
