@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n/useT';
@@ -11,6 +11,8 @@ import { colours, sizes, space } from '@/ui/tokens';
 import { isTab } from './routes';
 import { useGo } from './useGo';
 
+export type Scroller = ComponentRef<typeof ScrollView>;
+
 export interface ScreenFrameProps {
   title: string;
   /** Icon buttons at the end of the header. */
@@ -19,6 +21,7 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** `list` leaves scrolling and padding to a `List` inside. `full` also takes the whole width. */
   layout?: 'scroll' | 'list' | 'full';
+  scroller?: Ref<Scroller>;
   children?: ReactNode;
 }
 
@@ -28,6 +31,7 @@ export function Screen({
   actions,
   footer,
   layout = 'scroll',
+  scroller,
   children,
 }: ScreenFrameProps): ReactNode {
   const t = useT();
@@ -59,6 +63,7 @@ export function Screen({
       </View>
       {layout === 'scroll' ? (
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
         >

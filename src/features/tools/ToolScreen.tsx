@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactNode } from 'react';
-import { Screen, type ScreenFrameProps } from '../shell/Screen';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Screen, type ScreenFrameProps, type Scroller } from '../shell/Screen';
 import { useScreenFocus } from '../shell/screenFocus';
 
 function Awake(): null {
@@ -9,12 +9,21 @@ function Awake(): null {
   return null;
 }
 
+interface ToolScreenProps extends ScreenFrameProps {
+  /** The latest roll or pick. A new one brings the top of a small screen back into view. */
+  drawing?: unknown;
+}
+
 /** A screen that lies on the table, and so stays lit. */
-export function ToolScreen(props: ScreenFrameProps): ReactNode {
+export function ToolScreen({ drawing, ...props }: ToolScreenProps): ReactNode {
+  const scroller = useRef<Scroller>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [drawing]);
   return (
     <>
       {useScreenFocus() && <Awake />}
-      <Screen {...props} />
+      <Screen {...props} scroller={scroller} />
     </>
   );
 }

@@ -1,15 +1,23 @@
+import { playerColours } from '@/domain/players/player';
 import type { Table } from '@/domain/tools/table';
 import { useT } from '@/i18n/useT';
 import { usePlayers, type Sitter } from '../players/usePlayers';
 
-/** By seat. Guests with no name are numbered, so that the tools can tell them apart. */
+/** By seat. Guests borrow the spare colours and, when unnamed, are numbered, to be told apart from afar. */
 export function useSitters(seats: Table['seats']): Sitter[] {
   const t = useT();
   const { sitter } = usePlayers();
-  const unnamed = seats.filter((seat) => seat.playerId === null && !seat.guestName?.trim());
-  return seats.map((seat) =>
-    unnamed.length > 1 && unnamed.includes(seat)
-      ? { name: t.tools.table.guest(unnamed.indexOf(seat) + 1), colour: null }
-      : sitter(seat),
+  const guests = seats.filter((seat) => seat.playerId === null);
+  const unnamed = guests.filter((seat) => !seat.guestName?.trim());
+  const spare = playerColours.filter((colour) =>
+    seats.every((seat) => sitter(seat).colour !== colour),
   );
+  return seats.map((seat) => {
+    const { name, colour } = sitter(seat);
+    const numbered = unnamed.length > 1 && unnamed.includes(seat);
+    return {
+      name: numbered ? t.tools.table.guest(unnamed.indexOf(seat) + 1) : name,
+      colour: colour ?? spare[guests.indexOf(seat)] ?? null,
+    };
+  });
 }

@@ -36,8 +36,7 @@ export const tools = {
     again: 'Pick again',
     fair: 'Everyone has the same chance',
     tooFew: 'Add who is playing',
-    goesFirst: 'goes first',
-    iGoFirst: 'my turn first',
+    firstMove: 'First move',
   },
   turns: {
     length: 'Time for a turn',

@@ -38,8 +38,7 @@ export const tools: Dictionary['tools'] = {
     again: 'Ещё раз',
     fair: 'Шансы у всех равны',
     tooFew: 'Добавьте игроков',
-    goesFirst: 'начинает',
-    iGoFirst: 'начинаю',
+    firstMove: 'Первый ход',
   },
   turns: {
     length: 'Время на ход',

@@ -96,6 +96,7 @@ function DiceTable({ history }: { history: StoredRoll[] }): ReactNode {
   return (
     <ToolScreen
       title={t.tools.names.dice}
+      drawing={rolled}
       footer={<Button big look="primary" label={t.tools.dice.roll} onPress={cast} />}
     >
       <DiceTray dice={dice} roll={shown ? rolled : null} frame={tumble.left} />

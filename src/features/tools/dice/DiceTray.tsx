@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { dieGrid } from '@/art/dice/die';
 import { DIE_SIZE } from '@/art/dice/shapes';
 import { naturals, notation, rollTotal, type Dice, type Roll } from '@/domain/tools/dice';
@@ -14,11 +14,11 @@ const FELT_HEIGHT = 160;
 const AROUND_FELT = 48;
 const HOPS = [-12, 4, -8, 8, -4, 0];
 
-/** The largest scale at which the dice fit, in one row or two. */
+/** The largest scale in whole device pixels at which the dice fit, in one row or two. */
 function scaleFor(count: number, width: number): number {
   const inRows = (rows: number): number =>
     Math.min(width / Math.ceil(count / rows), FELT_HEIGHT / rows) / DIE_SIZE;
-  return Math.floor(2 * Math.max(inRows(1), inRows(2))) / 2;
+  return Math.floor(PixelRatio.get() * Math.max(inRows(1), inRows(2))) / PixelRatio.get();
 }
 
 /** Quarter turns only, which keep the pixels square. */

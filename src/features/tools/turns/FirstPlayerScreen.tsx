@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ME } from '@/domain/players/player';
 import { runOfTheLight, type Hop } from '@/domain/tools/firstPlayer';
 import type { Table } from '@/domain/tools/table';
 import { useT } from '@/i18n/useT';
@@ -37,10 +36,10 @@ function FirstPlayer({ title, table, sitters, seating, offers }: TableToolProps)
   const who = sitters[lit ?? -1];
   const settled = who !== undefined && light.left === 0;
   const enough = sitters.length > 1;
-  const verdict = table.seats[lit ?? -1]?.playerId === ME ? words.iGoFirst : words.goesFirst;
   return (
     <ToolScreen
       title={title}
+      drawing={drawn}
       actions={seating}
       footer={
         <Button
@@ -52,7 +51,16 @@ function FirstPlayer({ title, table, sitters, seating, offers }: TableToolProps)
         />
       }
     >
-      <Panel look={settled ? 'lit' : 'timber'} align="center" justify="center" style={styles.stage}>
+      <Panel
+        look={settled ? 'lit' : 'timber'}
+        aria-live={light.left > 0 ? 'off' : 'polite'}
+        align="center"
+        justify="center"
+        style={styles.stage}
+      >
+        <Text variant="heading" colour={settled ? 'good' : 'muted'} align="center">
+          {settled ? words.firstMove : who ? '…' : enough ? words.fair : words.tooFew}
+        </Text>
         {who ? (
           <Avatar {...who} size={settled ? 96 : 72} />
         ) : (
@@ -60,6 +68,7 @@ function FirstPlayer({ title, table, sitters, seating, offers }: TableToolProps)
         )}
         {who && (
           <Text
+            testID={settled ? 'first-player' : undefined}
             variant="title"
             colour="amberLight"
             align="center"
@@ -69,16 +78,6 @@ function FirstPlayer({ title, table, sitters, seating, offers }: TableToolProps)
             {who.name}
           </Text>
         )}
-        <View aria-live="polite">
-          <Text
-            testID={settled ? 'first-player' : undefined}
-            variant="heading"
-            colour={settled ? 'good' : 'muted'}
-            align="center"
-          >
-            {settled ? verdict : who ? '…' : enough ? words.fair : words.tooFew}
-          </Text>
-        </View>
       </Panel>
       <Inline wrap gap="xs" justify="center" align="stretch">
         {sitters.map((sitter, seat) => (
