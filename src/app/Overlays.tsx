@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { BreakPrompt } from '@/features/breaks/BreakPrompt';
 import { useUsageRefresh } from '@/features/phoneGames/useUsageRefresh';
+import { RewardHost } from '@/features/rewards/RewardMoment';
 import { ToastHost } from '@/ui/Toast';
 
 /** What floats over every screen, or works behind them all. */
@@ -8,7 +9,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
   useUsageRefresh();
   return (
     <ToastHost>
-      {children}
+      <RewardHost>{children}</RewardHost>
       <BreakPrompt />
     </ToastHost>
   );

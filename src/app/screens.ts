@@ -2,6 +2,7 @@ import { lazy, type ComponentType } from 'react';
 import { GamesScreen } from '@/features/games/GamesScreen';
 import { PlayScreen } from '@/features/play/PlayScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
+import { TavernScreen } from '@/features/tavern/TavernScreen';
 import type { RouteName, ScreenProps } from '@/features/shell/routes';
 
 type ScreenOf<Name extends RouteName> = ComponentType<ScreenProps<Name>>;
@@ -15,6 +16,13 @@ function later<Module, Name extends keyof Module>(
 }
 
 export const screens: { [Name in RouteName]?: ScreenOf<Name> } = {
+  tavern: TavernScreen,
+  creature: later(() => import('@/features/creatures/CreatureScreen'), 'CreatureScreen'),
+  bestiary: later(() => import('@/features/creatures/BestiaryScreen'), 'BestiaryScreen'),
+  quests: later(() => import('@/features/quests/QuestsScreen'), 'QuestsScreen'),
+  shop: later(() => import('@/features/shop/ShopScreen'), 'ShopScreen'),
+  gold: later(() => import('@/features/shop/GoldScreen'), 'GoldScreen'),
+  trophies: later(() => import('@/features/trophies/TrophiesScreen'), 'TrophiesScreen'),
   games: GamesScreen,
   newGame: later(() => import('@/features/games/GameFormScreens'), 'NewGameScreen'),
   game: later(() => import('@/features/games/GameScreen'), 'GameScreen'),
@@ -28,6 +36,7 @@ export const screens: { [Name in RouteName]?: ScreenOf<Name> } = {
   scoreSheet: later(() => import('@/features/tools/sheet/ScoreSheetScreen'), 'ScoreSheetScreen'),
   phoneGames: later(() => import('@/features/phoneGames/PhoneGamesScreen'), 'PhoneGamesScreen'),
   more: MoreScreen,
+  about: later(() => import('@/features/about/AboutScreen'), 'AboutScreen'),
   journal: later(() => import('@/features/sessions/JournalScreen'), 'JournalScreen'),
   session: later(() => import('@/features/sessions/SessionScreen'), 'SessionScreen'),
   editSession: later(() => import('@/features/sessions/DraftScreens'), 'EditSessionScreen'),

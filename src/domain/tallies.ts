@@ -1,11 +1,13 @@
 /** Things that are counted as they happen, because they leave nothing to count later. */
-export type Tally =
-  | 'diceRolled'
-  | 'natural20'
-  | 'natural1'
-  | 'firstPlayerPicked'
-  | 'turnsPassed'
-  | 'scoreSheetSaved'
-  | 'phoneStretchAdded'
-  | 'cardShared'
-  | 'backupMade';
+export const tallyNames = [
+  'diceRolled',
+  'natural20',
+  'natural1',
+  'firstPlayerPicked',
+  'turnsPassed',
+  'scoreSheetSaved',
+  'cardShared',
+  'backupMade',
+] as const;
+
+export type Tally = (typeof tallyNames)[number];

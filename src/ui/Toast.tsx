@@ -1,12 +1,12 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { EmblemName } from '@/art/emblems';
 import { useT } from '@/i18n/useT';
 import { Button, IconButton } from './Button';
+import { Floating } from './Floating';
 import { frames } from './frame';
 import { Emblem, Icon } from './Icon';
-import { column, Inline } from './layout';
+import { Inline } from './layout';
 import { Text } from './Text';
 import { space } from './tokens';
 
@@ -29,34 +29,31 @@ export function useToast(): (toast: Toast) => void {
 
 function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): ReactNode {
   const t = useT();
-  const { bottom } = useSafeAreaInsets();
   const { text, emblem, problem, undo } = toast;
   return (
-    <View style={[styles.place, { bottom: bottom + ABOVE_FOOTER }]}>
-      <View style={[column, styles.passes]}>
-        <Inline
-          role={problem ? 'alert' : 'status'}
-          style={[problem ? frames.wellWrong : frames.timber, styles.toast]}
-        >
-          {emblem && <Emblem name={emblem} />}
-          {problem && <Icon name="warning" colour="danger" />}
-          <Text variant="small" fill style={styles.text}>
-            {text}
-          </Text>
-          {undo && (
-            <Button
-              look="quiet"
-              label={t.common.undo}
-              onPress={() => {
-                onClose();
-                return undo();
-              }}
-            />
-          )}
-          <IconButton icon="close" colour="muted" label={t.common.close} onPress={onClose} />
-        </Inline>
-      </View>
-    </View>
+    <Floating above={ABOVE_FOOTER}>
+      <Inline
+        role={problem ? 'alert' : 'status'}
+        style={[problem ? frames.wellWrong : frames.timber, styles.toast]}
+      >
+        {emblem && <Emblem name={emblem} />}
+        {problem && <Icon name="warning" colour="danger" />}
+        <Text variant="small" fill style={styles.text}>
+          {text}
+        </Text>
+        {undo && (
+          <Button
+            look="quiet"
+            label={t.common.undo}
+            onPress={() => {
+              onClose();
+              return undo();
+            }}
+          />
+        )}
+        <IconButton icon="close" colour="muted" label={t.common.close} onPress={onClose} />
+      </Inline>
+    </Floating>
   );
 }
 
@@ -81,8 +78,6 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 const ABOVE_FOOTER = 136;
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.s, right: space.s, pointerEvents: 'box-none' },
-  passes: { pointerEvents: 'box-none' },
   toast: { paddingLeft: space.m },
   text: { paddingVertical: space.s },
 });

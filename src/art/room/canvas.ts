@@ -58,6 +58,13 @@ export class Canvas {
     }
   }
 
+  /** A round-topped opening that stands with the middle of its foot at this point. */
+  arch(ink: string, x: number, y: number, half: number, height: number): void {
+    const rise = Math.min(half, 11);
+    this.oval(ink, x, y - height + rise, half, rise);
+    this.rect(ink, x - half, y - height + rise, half * 2, height - rise);
+  }
+
   drawing(): Drawing {
     this.layer();
     return this.finished;

@@ -29,21 +29,17 @@ function drawStonework(canvas: Canvas, { x, y, width, height }: Box): void {
 }
 
 function drawFirebox(canvas: Canvas, x: number, y: number): void {
-  const arch = (ink: string, half: number, height: number): void => {
-    canvas.oval(ink, x, y - height + 10, half, 10);
-    canvas.rect(ink, x - half, y - height + 10, half * 2, height - 10);
-  };
-  arch('I', 22, 38);
-  arch('N', 21, 37);
+  canvas.arch('I', x, y, 22, 38);
+  canvas.arch('N', x, y, 21, 37);
   canvas.layer();
   for (let up = 6; up < 30; up += 7) canvas.rect('J', x - 21, y - up, 42, 1);
   for (const across of [-13, -4, 3, 12]) {
     canvas.rect('J', x + across, y - (Math.abs(across) > 5 ? 35 : 37), 1, 6);
   }
-  arch('d', 18, 32);
-  arch('K', 17, 32);
-  arch('m', 15, 26);
-  arch('a', 13, 21);
+  canvas.arch('d', x, y, 18, 32);
+  canvas.arch('K', x, y, 17, 32);
+  canvas.arch('m', x, y, 15, 26);
+  canvas.arch('a', x, y, 13, 21);
   canvas.layer();
   for (let up = 4, course = 0; up < 24; up += 4, course++) {
     canvas.rect('C', x - 15, y - up, 30, 1);

@@ -100,12 +100,8 @@ function drawWindowFrame(canvas: Canvas, { x, y, width, height }: Box): void {
 }
 
 function drawDoor(canvas: Canvas, { door: { x, y } }: RoomLayout): void {
-  const arch = (ink: string, half: number, height: number): void => {
-    canvas.oval(ink, x, y - height + 11, half, 11);
-    canvas.rect(ink, x - half, y - height + 11, half * 2, height - 11);
-  };
-  arch('I', 17, 49);
-  arch('L', 16, 48);
+  canvas.arch('I', x, y, 17, 49);
+  canvas.arch('L', x, y, 16, 48);
   canvas.rect('M', x - 3, y - 49, 6, 5);
   canvas.layer();
   for (let up = 6; up < 42; up += 7) {
@@ -113,8 +109,8 @@ function drawDoor(canvas: Canvas, { door: { x, y } }: RoomLayout): void {
     canvas.rect('M', x - 16, y - up + 1, 32, 1);
   }
   canvas.layer();
-  arch('A', 13, 45);
-  arch('F', 12, 44);
+  canvas.arch('A', x, y, 13, 45);
+  canvas.arch('F', x, y, 12, 44);
   for (const [across, height] of [
     [-7, 41],
     [-1, 44],

@@ -239,3 +239,26 @@ CREATE TABLE `trophies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`earned_on` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `quests` (
+	`monday` text NOT NULL,
+	`slot` text NOT NULL,
+	`template_id` text NOT NULL,
+	`progress` integer DEFAULT 0 NOT NULL,
+	`done_on` text,
+	`claimed` integer DEFAULT false NOT NULL,
+	`swapped` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`monday`, `slot`)
+);
+--> statement-breakpoint
+CREATE TABLE `season_days` (
+	`reason` text NOT NULL,
+	`day` text NOT NULL,
+	PRIMARY KEY(`reason`, `day`)
+);
+--> statement-breakpoint
+CREATE TABLE `seasons` (
+	`first_day` text PRIMARY KEY NOT NULL,
+	`xp` integer NOT NULL,
+	`claimed_levels` integer DEFAULT 0 NOT NULL
+);

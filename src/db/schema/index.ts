@@ -9,3 +9,4 @@ export * from './shop';
 export * from './state';
 export * from './tools';
 export * from './trophies';
+export * from './seasons';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
 import { Choice } from '@/ui/Chip';
 import { Section } from '@/ui/Section';
-import { BreakSettings } from '../breaks/BreakSettings';
-import { CatalogueSettings } from '../games/CatalogueSettings';
 import { Screen } from '../shell/Screen';
+import { WeatherSettings } from '../weather/WeatherSettings';
+import { SettingToggle } from './SettingToggle';
 import { useSettings } from './useSettings';
 
 /** Each language goes by its own name, so that it can be found from the other. */
@@ -27,8 +27,21 @@ export function SettingsScreen(): ReactNode {
           onChange={(language) => change({ language })}
         />
       </Section>
-      <BreakSettings />
-      <CatalogueSettings />
+      <WeatherSettings />
+      <Section title={t.phone.breaks.section}>
+        <SettingToggle
+          setting="breakReminder"
+          label={t.phone.breaks.setting}
+          detail={t.phone.breaks.settingHint}
+        />
+      </Section>
+      <Section title={t.games.catalogue.section}>
+        <SettingToggle
+          setting="catalogueLookup"
+          label={t.games.catalogue.setting}
+          detail={t.games.catalogue.settingHint}
+        />
+      </Section>
     </Screen>
   );
 }

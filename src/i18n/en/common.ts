@@ -11,6 +11,7 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
+  share: 'Share',
   search: 'Search',
   clear: 'Clear',
   all: 'All',

@@ -72,5 +72,4 @@ export const sessions = {
     text: 'Time a session or log one, and it is written here.',
   },
   noMatch: 'No session matches. Try fewer filters or other words.',
-  fed: (food: string) => `+${food} food`,
 };

@@ -12,6 +12,7 @@ export const common: Dictionary['common'] = {
   edit: 'Изменить',
   delete: 'Удалить',
   undo: 'Вернуть',
+  share: 'Поделиться',
   search: 'Поиск',
   clear: 'Очистить',
   all: 'Все',

@@ -1,5 +1,6 @@
 import type { Language } from '@/domain/settings/settings';
 
+export { about } from './about';
 export { common } from './common';
 export { format } from './format';
 export { games } from './games';
@@ -7,8 +8,14 @@ export { phone } from './phone';
 export { photos } from './photos';
 export { play } from './play';
 export { players } from './players';
+export { progress } from './progress';
 export { sessions } from './sessions';
 export { shell } from './shell';
+export { shop } from './shop';
+export { species } from './species';
+export { tavern } from './tavern';
 export { tools } from './tools';
+export { trophyTexts } from './trophyTexts';
+export { weather } from './weather';
 
 export const language: Language = 'ru';

@@ -1,4 +1,4 @@
-import { desc, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import { creatures, meals } from '@/db/schema';
 import { portion } from '@/domain/creatures/food';
 import type { SpeciesId } from '@/domain/creatures/speciesIds';
@@ -11,6 +11,25 @@ export function listResidents({ db }: Reader): Promise<Resident[]> {
   return db.select().from(creatures).orderBy(creatures.firstMealId, creatures.arrivedOn);
 }
 
+function findResident({ db }: Reader, species: SpeciesId): Promise<Resident | undefined> {
+  return db.select().from(creatures).where(eq(creatures.speciesId, species)).get();
+}
+
+/** A creature with the food that it has yet to digest. Null until it has arrived. */
+export async function getResident(
+  reader: Reader,
+  species: SpeciesId,
+): Promise<(Resident & { ripening: number }) | null> {
+  const resident = await findResident(reader, species);
+  if (!resident) return null;
+  // The unary plus keeps SQLite on the short index of undigested meals.
+  const waiting = await reader.db
+    .select()
+    .from(meals)
+    .where(and(sql`${meals.digested} = 0`, sql`+${meals.id} >= ${resident.firstMealId}`));
+  return { ...resident, ripening: waiting.reduce((sum, meal) => sum + portion(meal, species), 0) };
+}
+
 export type EatenMeal = typeof meals.$inferSelect & { food: number };
 
 /** What one creature has eaten, the latest first. */
@@ -19,7 +38,7 @@ export async function foodHistory(
   species: SpeciesId,
   page: Page,
 ): Promise<EatenMeal[]> {
-  const resident = (await listResidents(reader)).find((it) => it.speciesId === species);
+  const resident = await findResident(reader, species);
   if (!resident) return [];
   const eaten = await reader.db
     .select()

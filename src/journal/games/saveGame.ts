@@ -16,6 +16,7 @@ import {
 import type { Genre } from '@/domain/games/genres';
 import { fold, textOrNull } from '@/domain/text/fold';
 import { today } from '@/domain/time/days';
+import { bringArrivals } from '../creatures/arrivals';
 import { readDraft, removeDraft, type OpenedDraft } from '../drafts/drafts';
 import type { Journal, Reader, Tx } from '../journal';
 import { findGame } from './gameChoices';
@@ -131,6 +132,8 @@ export function saveGame(
     if (problems.length > 0) return problems;
     await putGame(tx, form);
     await removeDraft(tx, draftKey);
+    // A new kind or genre applies to the sessions that the game already has.
+    if (draftKey !== gameDraftKey(null)) await bringArrivals(tx, null);
     return [];
   });
 }

@@ -1,8 +1,8 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 import { gold } from '@/db/schema';
 import type { GoldReason } from '@/domain/gold/gold';
 import type { DayRange } from '@/domain/time/days';
-import type { Reader, Tx } from '../journal';
+import type { Page, Reader, Tx } from '../journal';
 
 export type Payment = Omit<typeof gold.$inferInsert, 'id'>;
 
@@ -31,4 +31,11 @@ export async function paymentsMade(
   { from, to }: DayRange,
 ): Promise<number> {
   return db.$count(gold, and(eq(gold.reason, reason), between(gold.day, from, to)));
+}
+
+export type LedgerLine = typeof gold.$inferSelect;
+
+/** Where every coin came from and went, the latest first. */
+export function goldHistory({ db }: Reader, _: null, page: Page): Promise<LedgerLine[]> {
+  return db.select().from(gold).orderBy(desc(gold.id)).limit(page.limit).offset(page.offset);
 }

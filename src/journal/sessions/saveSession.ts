@@ -1,7 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { games } from '@/db/schema';
 import { hasInvalidScore, tableResult, type SessionDraft } from '@/domain/sessions/draft';
-import type { PlayedSession } from '@/domain/sessions/playedSession';
 import { sessionSearchKey } from '@/domain/sessions/searchKey';
 import {
   endOf,
@@ -96,14 +95,8 @@ async function updateGame(
     await tx.db.update(games).set(changes).where(eq(games.id, game.id));
 }
 
-async function history(
-  { db }: Tx,
-  { id, gameId, day }: Session,
-): Promise<Pick<PlayedSession, 'firstOfDay' | 'previousDay'>> {
-  const [firstFed, previousDay] = await db.get<[string | null, string | null]>(sql`select
-    (select session_id from credits where purse = 'food' and day = ${day} order by id limit 1),
-    (select max(day) from sessions where game_id = ${gameId} and day <= ${day} and id <> ${id})`);
-  return { firstOfDay: (firstFed ?? id) === id, previousDay };
+function hasKeepsake(stored: StoredSession | null): boolean {
+  return stored !== null && (stored.session.note !== null || stored.photos.length > 0);
 }
 
 /** The whole of a save, as a step of a larger command. */
@@ -118,19 +111,12 @@ export async function recordSession(tx: Tx, draft: SessionDraft): Promise<SaveRe
 
   const before = draft.purpose === 'edit' ? await readSession(tx, draft.sessionId) : null;
   const stored = toStored(draft, game.id, before?.session, tx.clock);
-  const { session, seats, moments, photos } = stored;
+  const { session } = stored;
   if (before) await removeSession(tx, session.id);
   await insertSession(tx, stored);
   await updateGame(tx, game, draft, session);
-  const played = {
-    ...session,
-    ...(await history(tx, session)),
-    game,
-    seats,
-    moments,
-    photoCount: photos.length,
-  };
-  const rewards = await rewardSession(tx, played, session.source === 'import');
+  const newKeepsake = hasKeepsake(stored) && !hasKeepsake(before);
+  const rewards = await rewardSession(tx, { ...session, game, newKeepsake });
   await (draft.purpose === 'finish' ? clearTimer(tx) : removeDraft(tx, draft.key));
   return { status: 'saved', sessionId: session.id, rewards, before };
 }

@@ -4,6 +4,8 @@ import { STARTER, type SpeciesId } from '@/domain/creatures/speciesIds';
 import { cosmetics, type CosmeticId } from '@/domain/shop/cosmetics';
 import { isForSale, spotFor } from '@/domain/shop/shelf';
 import { today } from '@/domain/time/days';
+import { bringArrivals } from '../creatures/arrivals';
+import { awardTrophies } from '../trophies/trophies';
 import { goldBalance, pay } from '../gold/ledger';
 import type { Journal, Tx } from '../journal';
 
@@ -41,6 +43,8 @@ export function buyCosmetic(
     await pay(tx, { key: `purchase:${id}`, amount: -price, reason: 'purchase', day, subject: id });
     await tx.db.insert(owned).values({ id, source: 'shop', ownedOn: day });
     await show(tx, id, wearer);
+    await bringArrivals(tx, null);
+    await awardTrophies(tx, null, ({ measure }) => measure === 'cosmetics');
     return { status: 'bought' };
   });
 }

@@ -11,7 +11,6 @@ import { gameLabel, type GameLabel } from '../games/gameChoices';
 import type { Journal, Reader } from '../journal';
 import { newDraft } from '../sessions/newDraft';
 import { recordSession, type SaveResult } from '../sessions/saveSession';
-import { tally } from '../tallies/tally';
 import { getTimer } from '../timer/storedTimer';
 
 export interface StretchKey {
@@ -101,7 +100,6 @@ export function addStretches(
       results.push(result);
       if (result.status !== 'saved') continue;
       await tx.db.update(stretches).set({ state: 'added' }).where(keyed(stretch));
-      await tally(tx, 'phoneStretchAdded');
     }
     return results;
   });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { STARTER } from '@/domain/creatures/speciesIds';
+import { useT } from '@/i18n/useT';
+import { greet } from '@/journal/creatures/news';
+import type { Resident } from '@/journal/creatures/residents';
+import { Button, IconButton } from '@/ui/Button';
+import { Inline, Panel } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { useCommand } from '../shell/useCommand';
+import { useGo } from '../shell/useGo';
+import { newcomers } from './whereabouts';
+
+/** A newcomer at the door or, until one comes, the starter's welcome. It blocks nothing. */
+export function Greeting({ residents }: { residents: readonly Resident[] }): ReactNode {
+  const t = useT();
+  const run = useCommand();
+  const go = useGo();
+  const waiting = residents.filter((it) => !it.greeted).map((it) => it.speciesId);
+  const [first, ...others] = newcomers(residents);
+  if (waiting.length === 0) return null;
+  const { welcome, arrival } = t.tavern;
+  const { name, story } = t.species[first?.speciesId ?? STARTER];
+  return (
+    <Panel look="timber" gap="xs" testID={first ? 'arrival' : 'welcome'} style={styles.card}>
+      <Inline>
+        <Text variant="button" colour="amber" role="heading" aria-level={2} fill>
+          {first ? arrival.title(name) : welcome.title}
+        </Text>
+        <IconButton
+          icon="close"
+          colour="muted"
+          label={others.length > 0 ? arrival.letAllIn : t.common.close}
+          onPress={() => run(greet, waiting)}
+        />
+      </Inline>
+      <Text variant="small">{first ? story : welcome.text(name)}</Text>
+      {first ? (
+        <Button
+          look="primary"
+          label={arrival.letIn(others.length)}
+          onPress={() => run(greet, [STARTER, first.speciesId])}
+        />
+      ) : (
+        <Button
+          look="primary"
+          label={welcome.begin}
+          onPress={() => run(greet, waiting).then(() => go.to('play'))}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: 0, paddingBottom: space.xs } });

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { outlookOf } from '@/domain/weather/sky';
+import { useT } from '@/i18n/useT';
+import { seatByFire, type FireSeat } from '@/journal/creatures/fireSeats';
+import { listResidents } from '@/journal/creatures/residents';
+import { goldBalance } from '@/journal/gold/ledger';
+import { cosmeticsOnShow } from '@/journal/shop/shopQueries';
+import { Stack } from '@/ui/layout';
+import { Loading } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { colours, space } from '@/ui/tokens';
+import { ResidentPicker } from '../creatures/ResidentPicker';
+import { useCommand } from '../shell/useCommand';
+import { useGo } from '../shell/useGo';
+import { useRead } from '../shell/useRead';
+import { useWeather } from '../weather/useWeather';
+import { WeatherSheet } from '../weather/WeatherSheet';
+import { Greeting } from './Greeting';
+import { MorningReport } from './MorningReport';
+import { GoldSign, Signposts } from './Signs';
+import { TavernScene } from './TavernScene';
+import { newcomers } from './whereabouts';
+
+/** The points that the signs take at the top and at the bottom. */
+const SIGN_BAND = 60;
+
+export function TavernScreen(): ReactNode {
+  const t = useT();
+  const go = useGo();
+  const run = useCommand();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const residents = useRead(listResidents);
+  const gold = useRead(goldBalance);
+  const onShow = useRead(cosmeticsOnShow);
+  const { town, weather, summary } = useWeather();
+  const [size, setSize] = useState<LayoutRectangle | null>(null);
+  const [seat, setSeat] = useState<FireSeat | null>(null);
+  const [atWindow, setAtWindow] = useState(false);
+  const floor = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  const title = t.shell.tabs.tavern;
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const atDoor = newcomers(residents ?? [])[0]?.speciesId;
+  useEffect(() => {
+    if (atDoor) floor.current?.scrollTo({ y: 0, animated: false });
+  }, [atDoor]);
+
+  return (
+    <View
+      role="main"
+      testID="tavern"
+      style={styles.screen}
+      // On the web a covered screen measures zero, which must not throw the drawing away.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {size && residents && onShow && gold !== undefined ? (
+        <>
+          <ScrollView
+            ref={floor}
+            testID="tavern-scene"
+            bounces={false}
+            overScrollMode="never"
+            showsVerticalScrollIndicator={false}
+          >
+            <TavernScene
+              width={size.width}
+              height={size.height}
+              covered={{ top: top + SIGN_BAND, bottom: SIGN_BAND }}
+              residents={residents}
+              onShow={onShow}
+              outlook={outlookOf(weather)}
+              actions={{
+                windowLabel: t.weather.window(summary),
+                onWindow: () => (town ? setAtWindow(true) : go.to('settings')),
+                onSeat: setSeat,
+                onResident: (id) => go.to('creature', { id }),
+              }}
+            />
+            <Text
+              variant="heading"
+              colour="amberLight"
+              role="heading"
+              aria-level={1}
+              maxFontSizeMultiplier={1.3}
+              style={[styles.title, { top: top + space.m }]}
+            >
+              {title}
+            </Text>
+          </ScrollView>
+          <View style={[styles.purse, { top: top + space.xs }]}>
+            <GoldSign gold={gold} />
+          </View>
+          <Stack gap="xs" style={styles.foot}>
+            <MorningReport residents={residents} />
+            <Greeting residents={residents} />
+            <Signposts />
+          </Stack>
+        </>
+      ) : (
+        <Loading />
+      )}
+      {seat && residents && (
+        <ResidentPicker
+          title={t.tavern.fire.whoSits}
+          text={t.tavern.fire.why}
+          residents={residents}
+          onPick={(species) => run(seatByFire, species, seat)}
+          onClose={() => setSeat(null)}
+        />
+      )}
+      {atWindow && <WeatherSheet onClose={() => setAtWindow(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  title: { position: 'absolute', left: space.l },
+  purse: { position: 'absolute', right: space.s },
+  foot: {
+    position: 'absolute',
+    bottom: space.s,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: space.xs,
+    pointerEvents: 'box-none',
+  },
+});

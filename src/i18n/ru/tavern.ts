@@ -1,0 +1,107 @@
+import type { tavern as english } from '../en/tavern';
+import { format } from './format';
+
+export const tavern: typeof english = {
+  signs: { bestiary: 'Бестиарий', quests: 'Задания', shop: 'Лавка' },
+  resident: (name, level, seated) => `${name}, уровень ${level}${seated ? ', у огня' : ''}`,
+  welcome: {
+    title: 'Заходите погреться',
+    text: (name) =>
+      `${name} присматривает за таверной между мирами. Каждая ваша игра кормит её жильцов, а кто постучится следующим, зависит от того, как вы играете.`,
+    begin: 'Начнём',
+  },
+  arrival: {
+    title: (name) => `На пороге — ${name}!`,
+    letIn: (others) => (others > 0 ? `Впустить (за дверью ещё ${others})` : 'Впустить'),
+    letAllIn: 'Впустить всех',
+  },
+  report: {
+    badge: (count) => `Подросли за ночь: ${count}`,
+    title: 'Утренние вести',
+    text: 'Всё съеденное пошло в рост.',
+    xp: (xp) => `+${format.number(xp, 1)} оп.`,
+    newLevel: (level, newLook) => `Теперь уровень ${level}${newLook ? ' и новый облик' : ''}!`,
+  },
+  fire: {
+    emptySeat: (seat) => `Свободное место ${seat} у огня`,
+    whoSits: 'Кого усадить?',
+    why: 'Жилец у огня удваивает золото за своё любимое занятие.',
+    byTheFire: 'У огня',
+    seated: 'Сидит у огня и удваивает золото за своё занятие.',
+    standing: 'У огня будет удваивать золото за своё занятие.',
+    sit: 'Усадить у огня',
+    leave: 'Освободить место',
+    full: 'Все три места заняты',
+    whoLeaves: 'Кто уступит место?',
+  },
+  creature: {
+    level: (level) => `Уровень ${level}`,
+    xp: (xp, needed) => `${xp} / ${needed} оп.`,
+    toNextLevel: 'Опыт до следующего уровня',
+    ripening: (food) => `Съеденное станет опытом после 04:00: +${format.number(food, 1)}.`,
+    nextLook: (level) => `Новый облик — на ${level}-м уровне.`,
+    creatureClass: 'Класс',
+    favourite: 'Любимый жанр',
+    noFavourite: 'Пока нет',
+    activity: 'Занятие',
+    arrived: 'Новоселье',
+    stats: 'Характеристики',
+    foodHistory: 'Что съедено',
+  },
+  meal: {
+    rates: (full, half) =>
+      [full && `${full} — полная порция`, half && `${half} — половинная${full ? '' : ' порция'}`]
+        .filter(Boolean)
+        .join(', '),
+    digested: 'опыт',
+    ripening: 'еда',
+    none: {
+      title: 'Пока ни крошки',
+      text: 'Сохраните партию, и угощение достанется всем. А в перерывах здесь никто не голодает.',
+    },
+  },
+  bestiary: {
+    count: (here, all) => `Жильцов в таверне: ${here} из ${all}`,
+    stranger: 'Незнакомец',
+    notHere: 'Ещё в пути',
+  },
+  kindsOfGame: {
+    video: 'Видеоигры',
+    board: 'Настольные игры',
+    card: 'Карточные игры',
+    ttrpg: 'Настольные ролевые игры',
+    phone: 'Мобильные игры',
+  },
+  stats: {
+    str: 'Сила',
+    dex: 'Ловкость',
+    int: 'Интеллект',
+    wis: 'Мудрость',
+    cha: 'Харизма',
+    con: 'Выносливость',
+  },
+  classes: {
+    novice: 'Новичок',
+    warrior: 'Воин',
+    rogue: 'Плут',
+    wizard: 'Волшебник',
+    druid: 'Друид',
+    bard: 'Бард',
+    guardian: 'Страж',
+    duellist: 'Дуэлянт',
+    spellblade: 'Боевой маг',
+    paladin: 'Паладин',
+    captain: 'Капитан',
+    barbarian: 'Варвар',
+    inventor: 'Изобретатель',
+    ranger: 'Следопыт',
+    trickster: 'Трюкач',
+    monk: 'Монах',
+    sage: 'Мудрец',
+    illusionist: 'Иллюзионист',
+    alchemist: 'Алхимик',
+    healer: 'Целитель',
+    wanderer: 'Странник',
+    innkeeper: 'Трактирщик',
+  },
+};

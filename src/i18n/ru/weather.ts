@@ -1,0 +1,32 @@
+import type { weather as english } from '../en/weather';
+
+export const weather: typeof english = {
+  title: 'Погода',
+  outside: 'За окном',
+  window: (summary) => `Окно. ${summary ?? 'Выберите город, чтобы увидеть его погоду'}`,
+  summary: (town, sky, degrees) => `${town}: ${sky}, ${Math.round(degrees)}\u00a0°C`,
+  skies: {
+    clear: 'ясно',
+    cloud: 'облачно',
+    fog: 'туман',
+    rain: 'дождь',
+    snow: 'снег',
+    storm: 'гроза',
+  },
+  isTypical: 'Обычная погода для этого времени года, а не прогноз.',
+  isLive: 'Текущая погода от Open-Meteo.',
+  unknown: 'Об этом месте ничего не известно, поэтому за окном ясная ночь.',
+  noTown: 'Город не выбран',
+  noTownText: 'Выберите город, и его погода появится в окне таверны.',
+  openSettings: 'Настройки погоды',
+  town: 'Ваш город',
+  chooseTown: 'Выбрать город',
+  changeTown: 'Сменить город',
+  forget: 'Убрать город',
+  findTown: 'Название города',
+  typeTown: 'Введите название по-русски или по-английски. Поиск идёт на устройстве.',
+  noSuchTown: 'Такого города нет в списке. Попробуйте ближайший покрупнее.',
+  townsFailed: 'Не удалось загрузить список городов.',
+  live: 'Настоящая погода',
+  liveText: 'Отправляет в Open-Meteo только координаты города.',
+};

@@ -1,0 +1,135 @@
+import { and, eq, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { quests } from '@/db/schema';
+import { progressTo } from '@/domain/measures/measure';
+import { ME } from '@/domain/players/player';
+import {
+  questReward,
+  questsInLine,
+  questSlots,
+  questTemplates,
+  type Means,
+  type QuestSlot,
+} from '@/domain/quests/quests';
+import { addDays, calendarWeek, today, type Day } from '@/domain/time/days';
+import { pay } from '../gold/ledger';
+import type { Journal, Reader, Tx } from '../journal';
+import { readMeasures } from '../measures/readMeasures';
+import { addSeasonXp } from '../seasons/seasons';
+
+export type Quest = typeof quests.$inferSelect;
+
+function thisMonday({ clock }: Reader): Day {
+  return calendarWeek(today(clock)).from;
+}
+
+function itself({ monday, slot }: Quest): SQL | undefined {
+  return and(eq(quests.monday, monday), eq(quests.slot, slot));
+}
+
+export async function weekQuests(reader: Reader): Promise<Quest[]> {
+  const rows = await reader.db
+    .select()
+    .from(quests)
+    .where(eq(quests.monday, thisMonday(reader)));
+  return rows.sort((a, b) => questSlots.indexOf(a.slot) - questSlots.indexOf(b.slot));
+}
+
+async function meansOf(reader: Reader): Promise<Means> {
+  const monthAgo = addDays(thisMonday(reader), -30);
+  const [games, kinds, genres, players, dustyGames, unplayedGames] = await reader.db.get<
+    [number, number, number, number, number, number]
+  >(sql`
+    with shelf as materialized (
+      select id, kind, (select max(day) from sessions where game_id = games.id) as last from games where status <> 'dropped')
+    select count(*), count(distinct kind),
+      (select count(distinct genre) from game_genres where game_id in (select id from shelf)),
+      (select count(*) from players where not archived and id <> ${ME}),
+      count(*) filter (where last <= ${monthAgo}), count(*) filter (where last is null)
+    from shelf`);
+  return { games, kinds, genres, players, dustyGames, unplayedGames };
+}
+
+/** This week's quests, which are set if they have not been. */
+async function setQuests(tx: Tx): Promise<Quest[]> {
+  const known = await weekQuests(tx);
+  if (known.length > 0) return known;
+  const monday = thisMonday(tx);
+  const means = await meansOf(tx);
+  const chosen = questSlots.flatMap((slot) =>
+    questsInLine(slot, monday, means)
+      .slice(0, 1)
+      .map((templateId) => ({ monday, slot, templateId })),
+  );
+  await tx.db.insert(quests).values(chosen);
+  return weekQuests(tx);
+}
+
+/** Brings this week's quests up to date, and gives those that have moved. */
+export async function advanceQuests(tx: Tx): Promise<Quest[]> {
+  const open = (await setQuests(tx)).filter((quest) => quest.doneOn === null);
+  const now = today(tx.clock);
+  const measures = open.map((quest) => questTemplates[quest.templateId].measure);
+  const readings = await readMeasures(tx, measures, {
+    days: calendarWeek(now),
+    skipLeftOut: true,
+    skipImported: true,
+  });
+  const moved: Quest[] = [];
+  for (const quest of open) {
+    const template = questTemplates[quest.templateId];
+    const progress = progressTo(template, readings);
+    if (progress <= quest.progress) continue;
+    const change = { progress, doneOn: progress === template.target ? now : null };
+    await tx.db.update(quests).set(change).where(itself(quest));
+    moved.push({ ...quest, ...change });
+  }
+  return moved;
+}
+
+async function claim(tx: Tx, quest: Quest): Promise<void> {
+  const { monday, slot, templateId, doneOn, claimed } = quest;
+  if (doneOn === null || claimed) return;
+  await pay(tx, {
+    key: `quest:${monday}:${slot}`,
+    reason: 'quest',
+    amount: questReward.gold,
+    day: doneOn,
+    subject: templateId,
+  });
+  await addSeasonXp(tx, doneOn, questReward.xp);
+  await tx.db.update(quests).set({ claimed: true }).where(itself(quest));
+}
+
+export function claimQuest(journal: Journal, slot: QuestSlot): Promise<void> {
+  return journal.write(async (tx) => {
+    const quest = (await weekQuests(tx)).find((it) => it.slot === slot);
+    if (quest) await claim(tx, quest);
+  });
+}
+
+/** One free swap a week, of a quest that is not done. False when there is nothing to swap it for. */
+export function swapQuest(journal: Journal, slot: QuestSlot): Promise<boolean> {
+  return journal.write(async (tx) => {
+    const week = await weekQuests(tx);
+    const quest = week.find((it) => it.slot === slot && it.doneOn === null);
+    if (!quest || week.some((it) => it.swapped)) return false;
+    const templateId = questsInLine(slot, quest.monday, await meansOf(tx)).find(
+      (id) => id !== quest.templateId,
+    );
+    if (!templateId) return false;
+    await tx.db.update(quests).set({ templateId, progress: 0, swapped: true }).where(itself(quest));
+    await advanceQuests(tx);
+    return true;
+  });
+}
+
+/** Claims what earlier weeks finished, and sets this week's quests. */
+export async function turnWeek(tx: Tx): Promise<void> {
+  const unclaimed = and(
+    lt(quests.monday, thisMonday(tx)),
+    isNotNull(quests.doneOn),
+    eq(quests.claimed, false),
+  );
+  for (const quest of await tx.db.select().from(quests).where(unclaimed)) await claim(tx, quest);
+  await setQuests(tx);
+}
