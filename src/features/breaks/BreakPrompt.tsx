@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { creatureFrames } from '@/art/creatures';
 import { STARTER } from '@/domain/creatures/speciesIds';
 import { isRunning } from '@/domain/sessions/timer';
 import { useT } from '@/i18n/useT';
@@ -10,9 +9,9 @@ import { pauseTimer } from '@/journal/timer/timerCommands';
 import { feel } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
 import { Inline, Panel, Stack } from '@/ui/layout';
-import { PixelArt } from '@/ui/PixelArt';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
+import { CreatureSprite } from '../creatures/CreatureSprite';
 import { useCommand } from '../shell/useCommand';
 import { useRead } from '../shell/useRead';
 import { useSessionNotices } from './useSessionNotices';
@@ -39,7 +38,7 @@ export function BreakPrompt(): ReactNode {
     <View style={[styles.place, { top: top + space.xs }]}>
       <Panel look="lit" testID="break-prompt" role="status" style={styles.prompt}>
         <Inline align="flex-start">
-          <PixelArt grid={creatureFrames(STARTER, 1).blink} scale={2} />
+          <CreatureSprite species={STARTER} stage={1} scale={2} />
           <Stack fill gap="xs">
             <Text variant="button" colour="amber">
               {words.title}

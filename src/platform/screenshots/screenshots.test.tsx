@@ -2,11 +2,6 @@ import { Platform } from 'react-native';
 import { photoLibrary } from '@/testing/photoLibrary';
 import { openDeviceImages } from '.';
 
-jest.mock(
-  'expo-media-library',
-  () => jest.requireActual('@/testing/photoLibrary').mediaLibraryStandIn,
-);
-
 const android = Platform.OS === 'android';
 const images = openDeviceImages();
 const image = (id, creationTime, more) => ({

@@ -22,11 +22,14 @@ import { useJournal } from '../../shell/useJournal';
 import type { TableToolProps } from '../AtTheTable';
 import { SheetLine } from './SheetLine';
 
-type RoundsProps = Pick<TableToolProps, 'table' | 'change' | 'sitters'>;
+type RoundsProps = Pick<TableToolProps, 'table' | 'change' | 'sitters'> & {
+  /** Under the rounds. It scrolls with them, which leaves room for the keyboard. */
+  children: ReactNode;
+};
 
 const keyOf = ({ round, seat }: Cell): string => `${round}:${seat}`;
 
-export function Rounds({ table, change, sitters }: RoundsProps): ReactNode {
+export function Rounds({ table, change, sitters, children }: RoundsProps): ReactNode {
   const t = useT();
   const toast = useToast();
   const { clock } = useJournal();
@@ -87,6 +90,7 @@ export function Rounds({ table, change, sitters }: RoundsProps): ReactNode {
           onPress={addRound}
         />
       </Inline>
+      {children}
       {edited !== null && (
         <Sheet title={words.round(edited + 1)} onClose={() => setEdited(null)}>
           <Field

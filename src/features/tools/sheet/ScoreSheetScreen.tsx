@@ -73,18 +73,19 @@ function ScoreSheet({ title, table, change, sitters, seating, offers }: TableToo
       }
     >
       <Stack fill gap="xs" style={styles.page}>
-        <Choice
-          bare
-          label={t.sessions.scoring}
-          options={optionsOf(['high', 'low'] as const, t.common.scorings)}
-          value={table.scoring}
-          onChange={(scoring) => change({ scoring })}
-        />
         <SheetPaper columns={sitters.length}>
           <Standings table={table} sitters={sitters} />
-          <Rounds table={table} change={change} sitters={sitters} />
+          <Rounds table={table} change={change} sitters={sitters}>
+            <Choice
+              bare
+              label={t.sessions.scoring}
+              options={optionsOf(['high', 'low'] as const, t.common.scorings)}
+              value={table.scoring}
+              onChange={(scoring) => change({ scoring })}
+            />
+            {!scored && offers}
+          </Rounds>
         </SheetPaper>
-        {!scored && offers}
       </Stack>
       {pickingGame && <GamePicker adds onPick={log} onClose={() => setPickingGame(false)} />}
     </ToolScreen>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Inline } from '@/ui/layout';
 
 const HEAD_WIDTH = 68;
-const NARROWEST_COLUMN = 68;
+const NARROWEST_COLUMN = 56;
 
 /** Shares the width between the columns, and scrolls sideways when there are too many. */
 export function SheetPaper({
