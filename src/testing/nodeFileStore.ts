@@ -1,8 +1,22 @@
 import { existsSync, statSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { pathParts, type FileStore } from '@/platform/files/FileStore';
+import { pathParts, type ByteSource, type FileStore } from '@/platform/files/FileStore';
+
+export function nodeSource(path: string): ByteSource {
+  return {
+    size: statSync(path).size,
+    async read(offset, length) {
+      const file = await open(path);
+      const { buffer, bytesRead } = await file
+        .read(new Uint8Array(length), 0, length, offset)
+        .finally(() => file.close());
+      return buffer.subarray(0, bytesRead);
+    },
+  };
+}
 
 /** A file store on a real folder, for tests and scripts. */
 export function nodeFileStore(dir: string): FileStore {
@@ -15,6 +29,16 @@ export function nodeFileStore(dir: string): FileStore {
       await rename(at(`${path}.part`), at(path));
     },
     read: async (path) => new Uint8Array(await readFile(at(path))),
+    source: async (path) => nodeSource(at(path)),
+    async sink(path) {
+      await mkdir(dirname(at(path)), { recursive: true });
+      const file = await open(at(path), 'w');
+      return { write: (bytes) => file.appendFile(bytes), close: () => file.close() };
+    },
+    async freeSpace() {
+      const { bavail, bsize } = await statfs(tmpdir());
+      return bavail * bsize;
+    },
     size: async (path) => statSync(at(path), { throwIfNoEntry: false })?.size ?? null,
     async list(folder) {
       if (!existsSync(at(folder))) return [];

@@ -1,3 +1,14 @@
+/** A file that is read in pieces, because it may not fit in memory. */
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface ByteSink {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
 /**
  * Files under one folder of the app. Paths are relative and use `/`, because the folder itself
  * moves: iOS changes it between versions, and a backup is restored on another device.
@@ -7,6 +18,11 @@ export interface FileStore {
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Rejects when there is no such file. */
   read(path: string): Promise<Uint8Array>;
+  source(path: string): Promise<ByteSource>;
+  /** Replaces the file, a piece at a time. */
+  sink(path: string): Promise<ByteSink>;
+  /** Roughly how many more bytes the device will take. */
+  freeSpace(): Promise<number>;
   /** In bytes, or null when there is no such file. */
   size(path: string): Promise<number | null>;
   /** The paths of the files directly in a folder; none when there is no such folder. */

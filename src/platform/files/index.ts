@@ -1,5 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { pathParts, type FileStore } from './FileStore';
+import { phoneSource } from './phoneFile';
 
 /** The files under `folder` in the app's documents. */
 export function openFileStore(folder: string): FileStore {
@@ -13,6 +14,14 @@ export function openFileStore(folder: string): FileStore {
       await unfinished.move(fileAt(path), { overwrite: true });
     },
     read: async (path) => fileAt(path).bytes(),
+    source: async (path) => phoneSource(fileAt(path)),
+    async sink(path) {
+      const file = fileAt(path);
+      file.create({ intermediates: true, overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+    },
+    freeSpace: async () => Paths.availableDiskSpace,
     async size(path) {
       const file = fileAt(path);
       return file.exists ? file.size : null;

@@ -1,4 +1,5 @@
-import { pathParts, type FileStore } from './FileStore';
+import { blobSource } from './blobSource';
+import { pathParts, type ByteSink, type FileStore } from './FileStore';
 
 async function openFolder(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
@@ -39,15 +40,29 @@ export function openFileStore(folder: string): FileStore {
     addresses.delete(path);
   }
 
+  async function sink(path: string): Promise<ByteSink> {
+    const { directory, name } = await locate(path, true);
+    const handle = await directory.getFileHandle(name, { create: true });
+    // The browser writes to a swap file and puts it in place on closing.
+    const stream = await handle.createWritable();
+    forgetAddress(path);
+    return {
+      write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
+      close: () => stream.close(),
+    };
+  }
+
   return {
+    sink,
     async write(path, bytes) {
-      const { directory, name } = await locate(path, true);
-      const handle = await directory.getFileHandle(name, { create: true });
-      // The browser writes to a swap file and puts it in place on closing.
-      const stream = await handle.createWritable();
-      await stream.write(bytes as Uint8Array<ArrayBuffer>);
-      await stream.close();
-      forgetAddress(path);
+      const file = await sink(path);
+      await file.write(bytes);
+      await file.close();
+    },
+    source: async (path) => blobSource(await fileAt(path)),
+    async freeSpace() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
     },
     read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
     size: async (path) => (await unlessMissing(fileAt(path)))?.size ?? null,
