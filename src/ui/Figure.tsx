@@ -25,7 +25,7 @@ export function Figure({
 }: FigureProps): ReactNode {
   const face = (
     <View style={[frames.panel, styles.face]}>
-      <Text variant="heading" colour={colour} align="center" testID={testID}>
+      <Text variant="display" colour={colour} align="center" testID={testID}>
         {value}
       </Text>
       <Text variant="small" colour="muted" align="center">

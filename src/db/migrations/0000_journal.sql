@@ -183,7 +183,7 @@ CREATE TABLE `sessions` (
 	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`started_at`);--> statement-breakpoint
+CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`started_at`,`left_out`,`active_ms`,`game_id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_game` ON `sessions` (`game_id`,`day`,`started_at`,`left_out`,`active_ms`);--> statement-breakpoint
 CREATE TABLE `timer` (
 	`id` integer PRIMARY KEY NOT NULL,

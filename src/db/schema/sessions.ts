@@ -48,7 +48,14 @@ export const sessions = sqliteTable(
     editedAt: integer(),
   },
   (table) => [
-    index('sessions_by_day').on(table.day, table.startedAt),
+    // Both carry what the statistics sum, so that those never touch the table.
+    index('sessions_by_day').on(
+      table.day,
+      table.startedAt,
+      table.leftOut,
+      table.activeMs,
+      table.gameId,
+    ),
     index('sessions_by_game').on(
       table.gameId,
       table.day,

@@ -4,6 +4,7 @@ import { useT } from '@/i18n/useT';
 import { foodHistory, getResident } from '@/journal/creatures/residents';
 import { List } from '@/ui/List';
 import { EmptyState } from '@/ui/states';
+import { ShareButton } from '../share/ShareButton';
 import type { ScreenProps } from '../shell/routes';
 import { PendingScreen, Screen } from '../shell/Screen';
 import { usePages, useRead } from '../shell/useRead';
@@ -34,7 +35,11 @@ export function CreatureScreen({ route }: ScreenProps<'creature'>): ReactNode {
   if (resident === undefined) return <PendingScreen title="" record={undefined} />;
   if (resident === null) return <Stranger species={id} />;
   return (
-    <Screen title={t.species[id].name} layout="list">
+    <Screen
+      title={t.species[id].name}
+      layout="list"
+      actions={<ShareButton card="creature" subject={id} />}
+    >
       <List
         pages={meals}
         header={<CreatureProfile resident={resident} />}

@@ -95,6 +95,9 @@ export function GameActions({ game }: { game: Game }): ReactNode {
               item('globe', t.games.catalogue.now, () =>
                 go.to('editGame', { id: game.id, lookUp: 'now' }),
               )}
+            {item('share', t.common.share, () =>
+              go.to('share', { card: 'game', subject: game.id }),
+            )}
             {item('merge', t.games.merge, () => setAsking('into'))}
           </Stack>
         </Sheet>

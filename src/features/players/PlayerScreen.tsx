@@ -11,6 +11,7 @@ import { Notice } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { GameCover } from '../games/GameCover';
 import { LatestSessions } from '../sessions/LatestSessions';
+import { ShareButton } from '../share/ShareButton';
 import type { ScreenProps } from '../shell/routes';
 import { PendingScreen, Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
@@ -29,7 +30,12 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
   return (
     <Screen
       title={t.players.player}
-      actions={<IconButton icon="edit" label={t.players.edit} onPress={() => setEditing(true)} />}
+      actions={
+        <>
+          <ShareButton card="rivalry" subject={id} />
+          <IconButton icon="edit" label={t.players.edit} onPress={() => setEditing(true)} />
+        </>
+      }
     >
       <Inline gap="m">
         <Avatar name={player.name} colour={player.colour} size={64} />

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { periodRange, periods } from '@/domain/time/periods';
+import type { Mood } from '@/domain/sessions/session';
+import type { Dictionary } from '@/i18n/dictionary';
 import { useT } from '@/i18n/useT';
 import type { SessionFilter } from '@/journal/sessions/sessionFilter';
 import { Chips, optionsOf } from '@/ui/Chip';
@@ -10,6 +12,23 @@ import { GameFilter } from '../games/GameFilter';
 import { PlayerPicker } from '../players/PlayerPicker';
 import { usePlayers } from '../players/usePlayers';
 import { useToday } from '../shell/useJournal';
+
+/** The filters that only a link from the statistics sets. */
+function describeNarrowing(
+  { kind, outcome, genre, platform, mood, weekday }: SessionFilter,
+  t: Dictionary,
+): string {
+  const { kinds, outcomes, genres, moods } = t.common;
+  const names = [
+    kind && kinds[kind],
+    outcome && outcomes[outcome],
+    genre && genres[genre],
+    platform,
+    mood && moods[Number(mood) as Mood],
+    weekday && t.format.weekday(Number(weekday)),
+  ];
+  return names.filter(Boolean).join(', ') || t.sessions.narrowed;
+}
 
 export function JournalFilters({
   filter,
@@ -37,8 +56,13 @@ export function JournalFilters({
         onChange={(text) => change({ search: text })}
       />
       <Chips bare scroll label={t.sessions.filters}>
-        {Object.keys(narrowed).length > 0 && (
-          <FilterChip label="" chosen={t.sessions.narrowed} onOpen={widen} onRemove={widen} />
+        {Object.values(narrowed).some(Boolean) && (
+          <FilterChip
+            label=""
+            chosen={describeNarrowing(narrowed, t)}
+            onOpen={widen}
+            onRemove={widen}
+          />
         )}
         <GameFilter value={game} onChange={(id) => change({ game: id })} />
         <FilterChip

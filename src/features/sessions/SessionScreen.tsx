@@ -16,6 +16,7 @@ import { GameCover } from '../games/GameCover';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useStartSession } from '../play/timerActions';
 import { usePlayers } from '../players/usePlayers';
+import { ShareButton } from '../share/ShareButton';
 import type { ScreenProps } from '../shell/routes';
 import { PendingScreen, Screen } from '../shell/Screen';
 import { useCommand } from '../shell/useCommand';
@@ -51,6 +52,7 @@ export function SessionScreen({ route }: ScreenProps<'session'>): ReactNode {
       title={t.sessions.session}
       actions={
         <>
+          <ShareButton card="session" subject={id} />
           <IconButton
             icon="edit"
             label={t.common.edit}

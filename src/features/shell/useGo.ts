@@ -20,6 +20,13 @@ export interface Go {
   back(): void;
 }
 
+/** A parameter without a value would stand in the link as the word "undefined". */
+function given(params: object | undefined): object | undefined {
+  return (
+    params && Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined))
+  );
+}
+
 /** Works in a screen and in whatever floats over the screens. */
 export function useGo(): Go {
   const screen = use(NavigationContext);
@@ -31,7 +38,7 @@ export function useGo(): Go {
         navigation?.dispatch(
           isTab(name)
             ? CommonActions.navigate(stackOf(name), { screen: name, pop: true })
-            : CommonActions.navigate(name, params),
+            : CommonActions.navigate(name, given(params)),
         );
       },
       replace: (name, ...[params]) => navigation?.dispatch(StackActions.replace(name, params)),

@@ -13,6 +13,7 @@ export { sessions } from './sessions';
 export { shell } from './shell';
 export { shop } from './shop';
 export { species } from './species';
+export { stats } from './stats';
 export { tavern } from './tavern';
 export { tools } from './tools';
 export { trophyTexts } from './trophyTexts';

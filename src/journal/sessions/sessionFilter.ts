@@ -1,6 +1,7 @@
 import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { sessions } from '@/db/schema';
 import type { GameKind } from '@/domain/games/game';
+import type { Genre } from '@/domain/games/genres';
 import type { Outcome } from '@/domain/sessions/result';
 import { fold } from '@/domain/text/fold';
 import type { Day } from '@/domain/time/days';
@@ -14,6 +15,11 @@ export interface SessionFilter {
   to?: Day;
   kind?: GameKind;
   outcome?: Outcome;
+  genre?: Genre;
+  platform?: string;
+  mood?: string;
+  /** From 1, Monday, to 7. */
+  weekday?: string;
 }
 
 function ofGames(condition: SQL): SQL {
@@ -29,6 +35,10 @@ export function matching({
   to,
   kind,
   outcome,
+  genre,
+  platform,
+  mood,
+  weekday,
 }: SessionFilter): SQL | undefined {
   const words = fold(search);
   return and(
@@ -40,6 +50,14 @@ export function matching({
     to ? lte(sessions.day, to) : undefined,
     kind ? ofGames(sql`kind = ${kind}`) : undefined,
     outcome ? and(eq(sessions.outcome, outcome), eq(sessions.played, true)) : undefined,
+    genre
+      ? ofGames(
+          sql`id in (select game_id from game_genres where genre = ${genre}) or (kind = 'ttrpg' and ${genre} = 'rpg')`,
+        )
+      : undefined,
+    platform ? ofGames(sql`platform = ${platform}`) : undefined,
+    mood ? sql`${sessions.mood} = ${Number(mood)}` : undefined,
+    weekday ? sql`strftime('%u', ${sessions.day}) = ${weekday}` : undefined,
     words
       ? sql`(instr(${sessions.searchKey}, ${words}) or ${ofGames(sql`instr(search_key, ${words})`)})`
       : undefined,

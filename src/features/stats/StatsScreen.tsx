@@ -1,0 +1,187 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { gameKinds, type GameKind } from '@/domain/games/game';
+import { sumOf, type DayTally } from '@/domain/stats/timeline';
+import { MINUTE } from '@/domain/time/clock';
+import { dayParts } from '@/domain/time/days';
+import { periodRange, periods, type Period } from '@/domain/time/periods';
+import { useT } from '@/i18n/useT';
+import type { Reader } from '@/journal/journal';
+import { sessionTotals } from '@/journal/sessions/listSessions';
+import type { Ranking } from '@/journal/stats/gameStats';
+import type { StatsScope } from '@/journal/stats/scope';
+import { playDays } from '@/journal/stats/timeStats';
+import { firstPlayDay } from '@/journal/stats/yearStats';
+import { Button, IconButton } from '@/ui/Button';
+import { Chips, Choice, optionsOf } from '@/ui/Chip';
+import { Figure, Figures } from '@/ui/Figure';
+import { OptionFilter } from '@/ui/FilterChip';
+import { Inline, Stack } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { Screen } from '../shell/Screen';
+import { useGo } from '../shell/useGo';
+import { useToday } from '../shell/useJournal';
+import { useRead } from '../shell/useRead';
+import { Pager } from './Pager';
+import { ProfileStar } from './ProfileStar';
+import { Company, Outcomes, Tastes, TopGames } from './Rankings';
+import { Calendar, HoursOfDay, Timeline, Weekdays } from './TimeCharts';
+import { describeRange, type StatsView } from './view';
+
+/** A recycled list draws and reads only the parts that are near the screen. */
+const parts: ((props: StatsView & { days: DayTally[] }) => ReactNode)[] = [
+  Timeline,
+  Calendar,
+  TopGames,
+  Outcomes,
+  Company,
+  Tastes,
+  Weekdays,
+  HoursOfDay,
+  ProfileStar,
+];
+
+/** The days come with what they were read for, so that a new period is never drawn with the old one's days. */
+async function overview(
+  reader: Reader,
+  period: Period,
+  scope: StatsScope,
+  earlier: StatsScope,
+): Promise<{ period: Period; scope: StatsScope; days: DayTally[]; earlierMs: number | null }> {
+  const days = await playDays(reader, scope);
+  const before = period === 'all' ? null : await sessionTotals(reader, earlier);
+  return { period, scope, days, earlierMs: before?.sessions ? before.activeMs : null };
+}
+
+function Totals({
+  days,
+  earlierMs,
+  open,
+}: {
+  days: DayTally[];
+  earlierMs: number | null;
+  open: () => void;
+}): ReactNode {
+  const t = useT();
+  const { sessions, activeMs } = sumOf(days);
+  const gain = activeMs - (earlierMs ?? 0);
+  return (
+    <Stack gap="xs">
+      <Figure
+        label={t.stats.played}
+        value={t.format.duration(activeMs)}
+        colour="amber"
+        testID="total-time"
+        onPress={open}
+      />
+      <Figures>
+        <Figure label={t.stats.sessions} value={t.format.number(sessions)} onPress={open} />
+        <Figure label={t.stats.playDays} value={t.format.number(days.length)} />
+      </Figures>
+      {earlierMs !== null && (
+        <Text variant="small" colour="muted" align="center">
+          {Math.abs(gain) < MINUTE
+            ? t.stats.same
+            : t.stats.compared(t.format.duration(Math.abs(gain)), gain > 0)}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function StatsScreen(): ReactNode {
+  const t = useT();
+  const go = useGo();
+  const today = useToday();
+  const [{ period, back }, setShown] = useState<{ period: Period; back: number }>({
+    period: 'week',
+    back: 0,
+  });
+  const [kind, setKind] = useState<GameKind>();
+  const [ranking, setRanking] = useState<Ranking>();
+  const scope = useMemo(
+    () => ({ ...periodRange(period, today, back), kind }),
+    [period, today, back, kind],
+  );
+  const read = useRead(overview, period, scope, { ...periodRange(period, today, back + 1), kind });
+  const firstDay = useRead(firstPlayDay);
+
+  const open: StatsView['open'] = (filter) =>
+    go.to('journal', { ...(period === 'all' ? { kind } : scope), ...filter });
+  // Imported plays often have no length, and charts of zeros would say nothing.
+  const by = ranking ?? (read?.days.every(({ activeMs }) => activeMs === 0) ? 'plays' : 'hours');
+  const year = String(dayParts(period === 'all' ? today : scope.to).year);
+
+  const header = (
+    <Stack>
+      <Choice
+        bare
+        label={t.stats.period}
+        options={optionsOf(periods, t.common.periods)}
+        value={period}
+        onChange={(picked) => setShown({ period: picked, back: 0 })}
+      />
+      {period !== 'all' && (
+        <Pager
+          name={describeRange(period, scope, t, today)}
+          onEarlier={
+            firstDay && firstDay < scope.from ? () => setShown({ period, back: back + 1 }) : null
+          }
+          onLater={back > 0 ? () => setShown({ period, back: back - 1 }) : null}
+        />
+      )}
+      {read && <Totals {...read} open={() => open()} />}
+      <Inline wrap justify="space-between" gap="none">
+        <Chips bare label={t.sessions.filters}>
+          <OptionFilter
+            label={t.games.kind}
+            options={optionsOf(gameKinds, t.common.kinds)}
+            value={kind}
+            onChange={setKind}
+          />
+        </Chips>
+        <Choice
+          bare
+          label={t.stats.rankBy}
+          options={optionsOf<Ranking>(['hours', 'plays'], t.stats.rankings)}
+          value={by}
+          onChange={setRanking}
+        />
+      </Inline>
+    </Stack>
+  );
+
+  return (
+    <Screen
+      layout="list"
+      title={t.shell.tabs.stats}
+      actions={
+        <>
+          <Button look="quiet" label={t.stats.year.title} onPress={() => go.to('year', { year })} />
+          <IconButton
+            icon="share"
+            colour="amber"
+            label={t.common.share}
+            onPress={() => go.to('share')}
+          />
+        </>
+      }
+    >
+      <List
+        pages={{ items: read && (read.days.length > 0 ? parts : []) }}
+        keyExtractor={(_, index) => String(index)}
+        getItemType={(_, index) => index}
+        ItemSeparatorComponent={null}
+        header={header}
+        empty={<EmptyState emblem="tea" {...t.stats.empty} />}
+        row={(Part) => (
+          <Stack gap="l" style={{ paddingTop: space.l }}>
+            {read && <Part {...read} by={by} open={open} />}
+          </Stack>
+        )}
+      />
+    </Screen>
+  );
+}

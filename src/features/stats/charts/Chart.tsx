@@ -1,0 +1,105 @@
+import type { EChartsCoreOption } from 'echarts/core';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useT } from '@/i18n/useT';
+import { IconButton } from '@/ui/Button';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+
+const EChart = lazy(() => import('./EChart'));
+
+/** One bar, day or axis in words. */
+export interface ChartLine {
+  name: string;
+  detail: string;
+  open?: () => void;
+}
+
+export interface ChartProps {
+  title: string;
+  option: EChartsCoreOption;
+  lines: ChartLine[];
+  height?: number;
+  /** Past the screen's width it scrolls sideways. */
+  minWidth?: number;
+  children?: ReactNode;
+}
+
+/** A chart under its heading, with the same figures as a list one tap away. */
+export function Chart({
+  title,
+  option,
+  lines,
+  height = 170,
+  minWidth = 0,
+  children,
+}: ChartProps): ReactNode {
+  const t = useT();
+  const [room, setRoom] = useState(0);
+  const [listed, setListed] = useState(false);
+  const open = ({ open: go }: ChartLine): void => {
+    setListed(false);
+    go?.();
+  };
+  const width = Math.max(room, minWidth);
+  const drawing = (
+    <View role="img" aria-label={title} testID="chart" style={{ width, height }}>
+      <Suspense>
+        {room > 0 && (
+          <EChart
+            option={option}
+            width={width}
+            height={height}
+            onPick={lines[0]?.open && ((index) => lines[index]?.open?.())}
+          />
+        )}
+      </Suspense>
+    </View>
+  );
+  return (
+    <Section
+      title={title}
+      action={
+        <IconButton
+          icon="note"
+          colour="muted"
+          label={t.stats.asText(title)}
+          onPress={() => setListed(true)}
+        />
+      }
+    >
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setRoom(Math.floor(layout.width))
+        }
+      >
+        {minWidth > room ? (
+          <ScrollView horizontal tabIndex={0}>
+            {drawing}
+          </ScrollView>
+        ) : (
+          drawing
+        )}
+      </View>
+      {children}
+      {listed && (
+        <Sheet tall title={title} onClose={() => setListed(false)}>
+          <List
+            flush
+            pages={{ items: lines }}
+            row={(line) => (
+              <Row
+                testID="chart-line"
+                title={line.name}
+                detail={line.detail}
+                onPress={line.open && (() => open(line))}
+              />
+            )}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
