@@ -4,11 +4,29 @@ import { version } from './package.json';
 const APP_ID = 'app.gamesessiondiary';
 const NIGHT = '#1b1226';
 
-/** Google Play reviews the right to read photos. Without it, screenshots come from the picker only. */
-const photoScanPermissions =
-  process.env.EXPO_PUBLIC_PHOTO_SCAN === 'off'
-    ? ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED']
-    : [];
+/** Libraries ask for these, and the app has no use for them. */
+const blocked = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  // Google Play allows reading the photo library only after a review.
+  ...(process.env.EXPO_PUBLIC_PHOTO_SCAN === 'off'
+    ? ['READ_MEDIA_IMAGES', 'READ_MEDIA_VISUAL_USER_SELECTED', 'READ_EXTERNAL_STORAGE']
+    : []),
+];
+
+const asks = {
+  en: {
+    NSCameraUsageDescription: 'To add a photo of the table to a session.',
+    NSPhotoLibraryUsageDescription: 'To offer the screenshots that you took during a session.',
+  },
+  ru: {
+    NSCameraUsageDescription: 'Чтобы добавить к сессии фото стола.',
+    NSPhotoLibraryUsageDescription: 'Чтобы предложить скриншоты, снятые во время сессии.',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Game Session Diary',
@@ -27,22 +45,34 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-background.png',
       monochromeImage: './assets/adaptive-monochrome.png',
     },
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.RECORD_AUDIO',
-      ...photoScanPermissions,
-    ],
+    blockedPermissions: blocked.map((name) => `android.permission.${name}`),
   },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   web: { bundler: 'metro', output: 'single', themeColor: NIGHT },
+  locales: { en: { ios: asks.en }, ru: { ios: asks.ru } },
   plugins: [
+    './plugins/withNoDeviceTransfer',
     '@react-native-community/datetimepicker',
     'expo-background-task',
     'expo-font',
     'expo-image',
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        microphonePermission: false,
+        cameraPermission: asks.en.NSCameraUsageDescription,
+        photosPermission: asks.en.NSPhotoLibraryUsageDescription,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
-    ['expo-media-library', { granularPermissions: ['photo'] }],
+    [
+      'expo-media-library',
+      {
+        granularPermissions: ['photo'],
+        photosPermission: asks.en.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       { backgroundColor: NIGHT, image: './assets/splash.png', imageWidth: 192 },

@@ -3,10 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 /** A library that brings any other permission fails the check until it is listed here or blocked. */
 const EXPECTED_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
-  'ACCESS_NOTIFICATION_POLICY',
-  'ACCESS_WIFI_STATE',
   'CAMERA',
-  'FOREGROUND_SERVICE',
   'INTERNET',
   'PACKAGE_USAGE_STATS',
   'POST_NOTIFICATIONS',
@@ -17,12 +14,13 @@ const EXPECTED_PERMISSIONS = [
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
   'WAKE_LOCK',
+  // Up to Android 12 the camera and the photo library ask for it.
   'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
 
 interface Manifest {
   'uses-permission'?: { 'android:name': string; 'tools:node'?: string }[];
-  application?: { 'android:allowBackup'?: string };
+  application?: { 'android:allowBackup'?: string; 'android:dataExtractionRules'?: string };
 }
 
 const parser = new XMLParser({
@@ -47,6 +45,11 @@ export function manifestProblems(appXml: string, libraryXmls: string[]): string[
   const problems = [...new Set(unexpected)].map((name) => `Unexpected permission ${name}.`);
   if (app.application?.['android:allowBackup'] !== 'false') {
     problems.push('Android would copy the journal to the cloud: allowBackup is not false.');
+  }
+  if (!app.application?.['android:dataExtractionRules']) {
+    problems.push(
+      'Android would copy the journal to a new phone: there are no dataExtractionRules.',
+    );
   }
   if (!appXml.includes('android:scheme="gamesessiondiary"')) {
     problems.push('gamesessiondiary:// links would not open the app.');

@@ -2,6 +2,7 @@ import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'nod
 import path from 'node:path';
 import { exportArgs, runExpo } from '../expo';
 import { fingerprint } from './fingerprint';
+import { addOffline } from './offline/addOffline';
 
 const ROOT = path.resolve(__dirname, '../..');
 const STAMP = '.fingerprint';
@@ -17,6 +18,7 @@ export function buildWeb(): void {
   console.error('Building the web app…');
   const staging = path.join(ROOT, '.cache', 'web');
   runExpo(ROOT, exportArgs(['web'], staging));
+  addOffline(staging);
   writeFileSync(path.join(staging, STAMP), current);
   rmSync(WEB_APP, { recursive: true, force: true });
   renameSync(staging, WEB_APP);

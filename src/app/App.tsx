@@ -1,14 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SampleContext } from '@/features/shell/sample';
 import { DictionaryContext } from '@/i18n/useT';
 import { colours } from '@/ui/tokens';
 import { ChosenLanguage } from './ChosenLanguage';
 import { JournalProvider } from './JournalProvider';
 import { Navigation } from './Navigation';
-import { openJournal } from './openJournal';
+import { openJournal, openSample } from './openJournal';
 import { CannotOpen, OpenElsewhere } from './Unopened';
 import { useStartUp, type OpenJournal, type StartUp } from './useStartUp';
 
@@ -16,11 +17,7 @@ function Started({ state, onRetry }: { state: StartUp; onRetry: () => void }): R
   if (state.stage === 'elsewhere') return <OpenElsewhere />;
   if (state.stage === 'failed') return <CannotOpen error={state.error} onRetry={onRetry} />;
   return (
-    <ErrorBoundary
-      fallbackRender={({ error, resetErrorBoundary }) => (
-        <CannotOpen error={error} onRetry={resetErrorBoundary} />
-      )}
-    >
+    <ErrorBoundary fallbackRender={({ error }) => <CannotOpen error={error} onRetry={onRetry} />}>
       <JournalProvider journal={state.journal}>
         <ChosenLanguage>
           <Navigation firstTab={state.firstTab} />
@@ -31,14 +28,21 @@ function Started({ state, onRetry }: { state: StartUp; onRetry: () => void }): R
 }
 
 export function App({ open = openJournal }: { open?: OpenJournal }): ReactNode {
-  const [state, again] = useStartUp(open);
+  const [shown, setShown] = useState(false);
+  const [state, again] = useStartUp(shown ? openSample : open);
+  const show = (sample: boolean): void => {
+    setShown(sample);
+    again();
+  };
   return (
     <SafeAreaProvider style={styles.app}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={styles.app}>
         {state && (
           <DictionaryContext value={state.dictionary}>
-            <Started state={state} onRetry={again} />
+            <SampleContext value={{ shown, show }}>
+              <Started state={state} onRetry={() => show(false)} />
+            </SampleContext>
           </DictionaryContext>
         )}
       </KeyboardAvoidingView>

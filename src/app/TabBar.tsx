@@ -10,6 +10,7 @@ import { Emblem } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { colours, sizes, space } from '@/ui/tokens';
+import { SampleBar } from './SampleBar';
 
 function useKeyboardShown(): boolean {
   const [shown, setShown] = useState(false);
@@ -35,6 +36,7 @@ export function TabBar({ state, insets, side }: BottomTabBarProps & { side: bool
       role="navigation"
       style={side ? [styles.side, { paddingTop: insets.top + space.s }] : undefined}
     >
+      <SampleBar />
       {!showsTime && <TimerBar />}
       <View
         role="tablist"

@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NewerJournalError } from '@/db/migrate';
+import { RestoreControls } from '@/features/backup/RestoreControls';
 import { causeOf } from '@/features/shell/causeOf';
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
+import { column, Stack } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { deviceWorld, recoverJournal } from './openJournal';
 
 function Page({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -27,6 +31,7 @@ export function OpenElsewhere(): ReactNode {
 
 export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const t = useT();
+  const [world] = useState(() => deviceWorld());
   const newer = error instanceof NewerJournalError;
   return (
     <Page>
@@ -38,6 +43,14 @@ export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => 
         )}
         <Button look="primary" label={t.common.tryAgain} onPress={onRetry} />
       </EmptyState>
+      {!newer && (
+        <Stack style={[column, { padding: space.m }]}>
+          <RestoreControls
+            world={world}
+            restore={(archive, watcher) => recoverJournal(world, archive, watcher).then(onRetry)}
+          />
+        </Stack>
+      )}
     </Page>
   );
 }

@@ -16,21 +16,33 @@ export async function formatVersion(driver: SqlDriver): Promise<number> {
   return Number(row?.[0]);
 }
 
+/** Changes tables in one transaction, which must leave every reference whole. */
+export async function reshape(
+  driver: SqlDriver,
+  version: number,
+  work: () => Promise<void>,
+): Promise<void> {
+  try {
+    // Dropping a table would otherwise cascade into its children.
+    await driver.exec('PRAGMA foreign_keys = OFF');
+    await inTransaction(driver, async () => {
+      await work();
+      const broken = await driver.query('PRAGMA foreign_key_check', []);
+      if (broken.length > 0)
+        throw new Error(`${broken.length} rows refer to rows that do not exist`);
+      await driver.exec(`PRAGMA user_version = ${version}`);
+    });
+  } finally {
+    await driver.exec('PRAGMA foreign_keys = ON');
+  }
+}
+
 /** Brings a journal up to date. One from a newer app is refused before anything is written. */
 export async function migrate(driver: SqlDriver, scripts = migrations): Promise<void> {
   const version = await formatVersion(driver);
   if (version > scripts.length) throw new NewerJournalError(version);
   for (const [index, script] of scripts.entries()) {
-    if (index < version) continue;
-    // Rebuilding a table drops the old one, which would cascade into its children.
-    await driver.exec('PRAGMA foreign_keys = OFF');
-    await inTransaction(driver, async () => {
-      await driver.exec(script);
-      const broken = await driver.query('PRAGMA foreign_key_check', []);
-      if (broken.length > 0)
-        throw new Error(`Migration ${index} breaks ${broken.length} references`);
-      await driver.exec(`PRAGMA user_version = ${index + 1}`);
-    });
+    if (index >= version) await reshape(driver, index + 1, () => driver.exec(script));
   }
   await driver.exec('PRAGMA foreign_keys = ON');
 }

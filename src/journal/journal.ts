@@ -9,6 +9,8 @@ export interface World {
   /** A uniform whole number from 0 to 2^32 - 1. */
   random(): number;
   files: FileStore;
+  /** In hexadecimal. */
+  sha256(bytes: Uint8Array): Promise<string>;
 }
 
 /** What a query needs. Both the journal and a transaction are one. */
@@ -28,6 +30,8 @@ export interface Journal extends Reader {
    * event, and is for typing that only its own screen shows.
    */
   write<T>(work: (tx: Tx) => Promise<T>, options?: { quiet: boolean }): Promise<T>;
+  /** For a change that was made on the bare connection. */
+  announceChange(): void;
   /** Returns the way to unsubscribe. */
   onChange(listener: () => void): () => void;
 }
@@ -40,15 +44,17 @@ export interface Page {
 
 export function createJournal(database: Database, world: World): Journal {
   const listeners = new Set<() => void>();
+  const announceChange = (): void => listeners.forEach((listener) => listener());
   return {
     ...world,
+    announceChange,
     database,
     db: database.db,
     async write(work, options) {
       const { result, wrote } = await database.transaction((db) =>
         work({ ...world, db, inTransaction: true }),
       );
-      if (wrote && !options?.quiet) listeners.forEach((listener) => listener());
+      if (wrote && !options?.quiet) announceChange();
       return result;
     },
     onChange(listener) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
@@ -42,6 +42,7 @@ export async function testJournal({
   const journal = createJournal(await openDatabase(driver ?? nodeDriver()), {
     clock,
     newId: () => randomUUID(),
+    sha256: async (bytes) => hash('sha256', bytes),
     random: () => generator.next() >>> 0,
     files: files ?? nodeFileStore(join(tmpdir(), 'game-session-diary-tests', randomUUID())),
   });

@@ -15,6 +15,7 @@ export interface Settings {
   liveWeather: boolean;
   breakReminder: boolean;
   catalogueLookup: boolean;
+  lastBackupAt: number | null;
 }
 
 export const defaultSettings: Settings = {
@@ -23,6 +24,7 @@ export const defaultSettings: Settings = {
   liveWeather: false,
   breakReminder: true,
   catalogueLookup: true,
+  lastBackupAt: null,
 };
 
 /** The first of the device's languages that the app speaks. */

@@ -3,7 +3,7 @@ import { useT } from '@/i18n/useT';
 import type { World } from '@/journal/journal';
 import { pictures } from '@/platform/pictures';
 import type { FoundPicture, Picking, Pictures } from '@/platform/pictures/Pictures';
-import { causeOf } from '../shell/causeOf';
+import { isStorageFull } from '../shell/causeOf';
 import { useJournal } from '../shell/useJournal';
 
 export interface TakeIn<T> {
@@ -31,7 +31,7 @@ export function useTakeIn<T>(
       try {
         taken.push(await copy(journal, pictures.scale, found));
       } catch (error) {
-        const full = causeOf(error, t) === t.common.storageFull;
+        const full = isStorageFull(error);
         setHint(t.photos.unreadable(full ? t.common.storageFull : t.photos.notAPicture));
       }
     }

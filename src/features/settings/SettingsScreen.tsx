@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
 import { Choice } from '@/ui/Chip';
 import { Section } from '@/ui/Section';
+import { BackupSettings } from '../backup/BackupSettings';
+import { useSample } from '../shell/sample';
 import { Screen } from '../shell/Screen';
 import { WeatherSettings } from '../weather/WeatherSettings';
 import { SettingToggle } from './SettingToggle';
@@ -15,6 +17,7 @@ const languages = [
 
 export function SettingsScreen(): ReactNode {
   const t = useT();
+  const sample = useSample().shown;
   const [, change] = useSettings();
   return (
     <Screen title={t.shell.more.settings}>
@@ -42,6 +45,7 @@ export function SettingsScreen(): ReactNode {
           detail={t.games.catalogue.settingHint}
         />
       </Section>
+      {!sample && <BackupSettings />}
     </Screen>
   );
 }

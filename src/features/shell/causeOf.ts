@@ -1,8 +1,15 @@
 import type { Dictionary } from '@/i18n/dictionary';
 
-/** The deepest message of an error. Drizzle's own quotes the whole statement and keeps SQLite's as its cause. */
+/** Drizzle's own message quotes the whole statement, and keeps SQLite's as its cause. */
+function deepestMessage(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? deepestMessage(error.cause) : error.message;
+}
+
+export function isStorageFull(error: unknown): boolean {
+  return /disk is full|quota|no space/i.test(deepestMessage(error));
+}
+
 export function causeOf(error: unknown, t: Dictionary): string {
-  if (error instanceof Error && error.cause) return causeOf(error.cause, t);
-  const message = error instanceof Error ? error.message : String(error);
-  return /disk is full|quota|no space/i.test(message) ? t.common.storageFull : message;
+  return isStorageFull(error) ? t.common.storageFull : deepestMessage(error);
 }

@@ -8,6 +8,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { Inline, Panel } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
+import { useSample } from '../shell/sample';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { newcomers } from './whereabouts';
@@ -17,6 +18,7 @@ export function Greeting({ residents }: { residents: readonly Resident[] }): Rea
   const t = useT();
   const run = useCommand();
   const go = useGo();
+  const sample = useSample();
   const waiting = residents.filter((it) => !it.greeted).map((it) => it.speciesId);
   const [first, ...others] = newcomers(residents);
   if (waiting.length === 0) return null;
@@ -48,6 +50,9 @@ export function Greeting({ residents }: { residents: readonly Resident[] }): Rea
           label={welcome.begin}
           onPress={() => run(greet, waiting).then(() => go.to('play'))}
         />
+      )}
+      {!first && (
+        <Button look="quiet" label={t.backup.sample.open} onPress={() => sample.show(true)} />
       )}
     </Panel>
   );

@@ -1,6 +1,7 @@
 import type { Language } from '@/domain/settings/settings';
 
 export { about } from './about';
+export { backup } from './backup';
 export { common } from './common';
 export { format } from './format';
 export { games } from './games';

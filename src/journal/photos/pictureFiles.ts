@@ -47,22 +47,25 @@ export const PICTURES_IN_USE = `
   union select atom from drafts, json_tree(drafts.value) as part
     where part.key in ('path', 'thumbPath') and atom is not null`;
 
-export async function picturesInUse({ db }: Reader): Promise<string[]> {
+async function picturesInUse({ db }: Reader): Promise<string[]> {
   return (await db.values<[string]>(sql.raw(PICTURES_IN_USE))).map(([path]) => path);
 }
 
 /**
  * Removes the files that nothing refers to. Those written since `launchedAt` stay, and so do
- * those in `alsoInUse`. The caller makes sure that no undo is pending.
+ * those in `alsoInUse`. It stops once `untouched` is false, since a change may have left an
+ * undo pending or begun a restore.
  */
 export async function sweepPictures(
   reader: Reader,
   launchedAt: number,
   alsoInUse: Iterable<string>,
+  untouched: () => boolean,
 ): Promise<void> {
   const inUse = new Set([...(await picturesInUse(reader)), ...alsoInUse]);
   for (const folder of pictureFolders) {
     for (const path of await reader.files.list(folder)) {
+      if (!untouched()) return;
       const isNew = parseInt(path.slice(folder.length + 1), 10) >= launchedAt;
       if (!isNew && !inUse.has(path)) await reader.files.remove(path);
     }

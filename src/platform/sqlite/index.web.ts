@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { expoDriver } from './expoDriver';
 import type { OpenSqlite } from './index';
 
@@ -28,7 +28,7 @@ function becomeTheOnlyTab(onElsewhere: () => void): Promise<void> {
 /** A tab that has just closed lets go of its files a moment after its lock. */
 async function openWhenFree(name: string, retries: number): Promise<SQLiteDatabase> {
   try {
-    return await openDatabaseAsync(name);
+    return await openDatabaseAsync(name, { useNewConnection: true });
   } catch (error) {
     if (retries === 0 || !/access handle/i.test(String(error))) throw error;
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
@@ -42,7 +42,9 @@ export const openSqlite: OpenSqlite = async (name, onElsewhere) => {
   await (tabLock ??= becomeTheOnlyTab(onElsewhere));
   // Without this the browser may clear the journal when the disk runs low.
   void navigator.storage.persist();
-  const driver = expoDriver(await openWhenFree(name, RETRIES));
+  const driver = expoDriver(await openWhenFree(await name(), RETRIES));
   await driver.exec('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
   return driver;
 };
+
+export const deleteSqlite = deleteDatabaseAsync;

@@ -1,4 +1,4 @@
-import { getRandomValues, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { SystemZone } from 'luxon';
 import { preferredLanguage, type Language } from '@/domain/settings/settings';
@@ -12,6 +12,11 @@ export function systemRandom(): number {
 
 export function systemId(): string {
   return randomUUID();
+}
+
+export async function systemSha256(bytes: Uint8Array): Promise<string> {
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 export function deviceLanguage(): Language {

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { dayIn } from '@/domain/time/days';
+import { useT } from '@/i18n/useT';
+import type { Archive } from '@/journal/backup/archive';
+import type { Watcher } from '@/journal/backup/refusal';
+import type { Journal } from '@/journal/journal';
+import { upkeep } from '@/journal/upkeep';
+import { saveToFolder, shareFile, type Outbound } from '@/platform/sharing';
+import { outgoing } from '@/platform/sharing/outgoing';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
+import { useSettings } from '../settings/useSettings';
+import { useCommand } from '../shell/useCommand';
+import { useJournal, useToday } from '../shell/useJournal';
+import { RestoreControls } from './RestoreControls';
+import { useLongWork } from './useLongWork';
+
+async function restoreSnapshot(journal: Journal, path: string): Promise<void> {
+  const { openArchive, restore } = await import('@/journal/backup');
+  await restore(journal, await openArchive(journal, await journal.files.source(path)));
+}
+
+export function BackupSettings(): ReactNode {
+  const t = useT();
+  const run = useCommand();
+  const toast = useToast();
+  const today = useToday();
+  const journal = useJournal();
+  const lastAt = useSettings()[0]?.lastBackupAt;
+  const { begin, status } = useLongWork();
+
+  const exportTo = (handOver: (file: Outbound) => Promise<boolean | void>): Promise<void> =>
+    begin(t.backup.exporting, async (watcher) => {
+      const { exportBackup, recordBackup } = await import('@/journal/backup');
+      const name = `game-session-diary-${today}.zip`;
+      const { store, path } = await outgoing(name);
+      const missing = await exportBackup(journal, path, watcher);
+      if (
+        (await handOver({ uri: await store.uri(path), name, mimeType: 'application/zip' })) ===
+        false
+      )
+        return;
+      await recordBackup(journal);
+      return missing > 0 ? `${t.backup.exported} ${t.backup.missing(missing)}` : t.backup.exported;
+    });
+
+  const replace = async (archive: Archive, watcher: Watcher): Promise<void> => {
+    const undo = await (await import('@/journal/backup')).restore(journal, archive, watcher);
+    toast({ emblem: 'backup', text: t.backup.restored, undo: () => run(restoreSnapshot, undo) });
+    await run(upkeep);
+  };
+
+  return (
+    <Section title={t.backup.section}>
+      {lastAt !== undefined && (
+        <Text variant="small" colour="muted">
+          {lastAt === null
+            ? t.backup.never
+            : t.backup.last(t.format.day(dayIn(journal.clock.zone(), lastAt), today))}
+        </Text>
+      )}
+      <Button
+        look="primary"
+        icon="upload"
+        label={t.backup.export}
+        onPress={() => exportTo(shareFile)}
+      />
+      {saveToFolder && (
+        <Button
+          icon="archive"
+          label={t.backup.toFolder}
+          onPress={() => saveToFolder && exportTo(saveToFolder)}
+        />
+      )}
+      {status}
+      <RestoreControls world={journal} restore={replace} />
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Journal } from '../journal';
+import { putSettings } from '../settings/settings';
+import { tally } from '../tallies/tally';
+import { contentsOf, openArchive, writeArchive } from './archive';
+import { bytesOf, partsOf } from './manifest';
+import { progressOver, Refusal, type Watcher } from './refusal';
+
+/**
+ * Writes a backup to `path` in the file store and reads all of it back. On any failure no file is
+ * left. Gives the number of pictures that could not go in because their files are gone.
+ */
+export async function exportBackup(
+  journal: Journal,
+  path: string,
+  watcher: Watcher = {},
+): Promise<number> {
+  const { files } = journal;
+  const contents = await journal.database.alone(contentsOf);
+  const present: { path: string; size: number }[] = [];
+  for (const picture of contents.pictures) {
+    const size = await files.size(picture);
+    if (size !== null) present.push({ path: picture, size });
+  }
+  const total =
+    bytesOf(present) +
+    bytesOf(
+      contents.dump.tables.flatMap(({ parts }) => parts.map((json) => ({ size: json.length }))),
+    );
+  if (total > (await files.freeSpace())) throw new Refusal('noSpace');
+  const advance = progressOver(2 * total, watcher);
+  try {
+    const sink = await files.sink(path);
+    await writeArchive(
+      journal,
+      sink.write,
+      contents,
+      present.map((it) => it.path),
+      advance,
+    ).catch(async (error: unknown) => {
+      await sink.close().catch(() => undefined);
+      throw error;
+    });
+    await sink.close();
+    const { manifest, read } = await openArchive(journal, await files.source(path));
+    for (const file of [...partsOf(manifest), ...manifest.pictures])
+      advance((await read(file)).length);
+    return manifest.picturesLeftOut.length;
+  } catch (error) {
+    await files.remove(path).catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Once the file has been handed over. */
+export function recordBackup(journal: Journal): Promise<void> {
+  return journal.write(async (tx) => {
+    await putSettings(tx, { lastBackupAt: tx.clock.now() });
+    await tally(tx, 'backupMade');
+  });
+}
