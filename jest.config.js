@@ -1,7 +1,15 @@
 const fastTransformer = '<rootDir>/scripts/loaders/jest.js';
 
 /** Packages that ship only ES modules and need none of React Native's Babel preset. */
-const PLAIN_MODULES = ['echarts', 'zrender', 'ky', 'fast-check', 'pure-rand', '@zip.js'].join('|');
+const PLAIN_MODULES = [
+  'echarts',
+  'zrender',
+  'ky',
+  'fast-check',
+  'pure-rand',
+  '@zip.js',
+  '@exodus',
+].join('|');
 const NATIVE_MODULES = [
   'react-native',
   '@react-native',

@@ -46,5 +46,6 @@ export const screens: { [Name in RouteName]?: ScreenOf<Name> } = {
   players: later(() => import('@/features/players/PlayersScreen'), 'PlayersScreen'),
   player: later(() => import('@/features/players/PlayerScreen'), 'PlayerScreen'),
   album: later(() => import('@/features/photos/AlbumScreen'), 'AlbumScreen'),
+  import: later(() => import('@/features/imports/ImportScreen'), 'ImportScreen'),
   settings: later(() => import('@/features/settings/SettingsScreen'), 'SettingsScreen'),
 };

@@ -1,6 +1,9 @@
 /** The id of the reserved row that stands for the journal's owner. */
 export const ME = 'me';
 
+/** What an export writes for the id of a seat that has no player. */
+export const GUEST_ID = 'guest';
+
 export const playerColours = [
   'amber',
   'coral',

@@ -10,6 +10,7 @@ import { Stack } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Notice } from '@/ui/states';
+import { useExports } from '../imports/useExports';
 import { useSettings } from '../settings/useSettings';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
@@ -64,6 +65,7 @@ function MergeQuestion({ game, keptId, onClose }: Asking & { keptId: string }): 
 export function GameActions({ game }: { game: Game }): ReactNode {
   const t = useT();
   const go = useGo();
+  const { chronicle } = useExports();
   const [settings] = useSettings();
   const [asking, setAsking] = useState<'menu' | 'delete' | 'into' | { keptId: string } | null>(
     null,
@@ -98,6 +100,7 @@ export function GameActions({ game }: { game: Game }): ReactNode {
             {item('share', t.common.share, () =>
               go.to('share', { card: 'game', subject: game.id }),
             )}
+            {item('note', t.imports.chronicle, () => chronicle(game.id))}
             {item('merge', t.games.merge, () => setAsking('into'))}
           </Stack>
         </Sheet>

@@ -5,6 +5,7 @@ export { backup } from './backup';
 export { common } from './common';
 export { format } from './format';
 export { games } from './games';
+export { imports } from './imports';
 export { phone } from './phone';
 export { photos } from './photos';
 export { play } from './play';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { runOfTheLight, type Hop } from '@/domain/tools/firstPlayer';
 import type { Table } from '@/domain/tools/table';
 import { useT } from '@/i18n/useT';

@@ -1,0 +1,168 @@
+import { z } from 'zod';
+import type { GameStatus } from '../../games/game';
+import { fold } from '../../text/fold';
+import { MINUTE } from '../../time/clock';
+import { ratingOf, readLength, readNumber, yearOf } from '../amounts';
+import { library, madeId, type OutsideGame, type Reading, type Source } from '../reading';
+import type { Grid } from '../sheet/grid';
+import { oneEach, reporter, type Reporter } from '../sheet/sheetGames';
+import { genresIn, meaning, statusWords } from '../words';
+
+/** The first filled cell under any of these headings. Case and spaces are ignored. */
+type Cell = (...headings: string[]) => string;
+
+interface LibraryFormat {
+  source: Source;
+  /** It has one heading of each group. */
+  known: string[][];
+  /** An empty id is made from the title. */
+  game(cell: Cell, report: Reporter): OutsideGame;
+}
+
+function minutes(text: string, unit: 'seconds' | 'hours', report: Reporter): number {
+  return (report(text, (it) => readLength(it, unit), 'badLength') ?? 0) / MINUTE;
+}
+
+const bggCollection: LibraryFormat = {
+  source: 'bgg',
+  known: [['objectname'], ['objectid']],
+  game: (cell) => ({
+    id: cell('objectid'),
+    title: cell('objectname'),
+    kind: 'board',
+    status: Number(cell('numplays')) > 0 ? 'playing' : 'backlog',
+    rating: ratingOf(readNumber(cell('rating')), 10),
+    year: yearOf(cell('yearpublished')),
+  }),
+};
+
+const ticks: [GameStatus, string[]][] = [
+  ['playing', ['Playing']],
+  ['finished', ['Completed']],
+  ['dropped', ['Retired']],
+  ['paused', ['Stalled', 'Paused', 'On Hold']],
+];
+
+const howLongToBeat: LibraryFormat = {
+  source: 'hltb',
+  known: [['Title'], ['Backlog'], ['Main Story']],
+  game(cell, report) {
+    const time = (heading: string): number => minutes(cell(heading), 'hours', report);
+    return {
+      id: '',
+      title: cell('Title'),
+      kind: 'video',
+      platform: cell('Platform'),
+      status: ticks.find(([, headings]) => cell(...headings))?.[0] ?? 'backlog',
+      rating: ratingOf(readNumber(cell('Review')), 100),
+      // The times overlap: finishing everything includes the story.
+      lifetimeMinutes:
+        time('Progress') || Math.max(...['Main Story', 'Main + Extras', 'Completionist'].map(time)),
+    };
+  },
+};
+
+const PLAYNITE_ONLY = [
+  'Completion Status',
+  'User Score',
+  'Play Count',
+  'Last Activity',
+  'Sources',
+  'PluginId',
+];
+
+const playnite: LibraryFormat = {
+  source: 'playnite',
+  known: [['Name'], ['Time Played', 'Playtime']],
+  game: (cell, report) => ({
+    id: cell('Id').toLowerCase(),
+    title: cell('Name'),
+    kind: 'video',
+    platform: cell('Platforms', 'Platform').split(',')[0],
+    maker: cell('Developers'),
+    year: yearOf(cell('Release Date', 'Release Year')),
+    genres: genresIn(cell('Genres')),
+    status: meaning(statusWords, cell('Completion Status')),
+    rating: ratingOf(readNumber(cell('User Score')), 100),
+    lifetimeMinutes: minutes(cell('Time Played', 'Playtime'), 'seconds', report),
+  }),
+};
+
+const keys = z.record(z.string(), z.unknown()).transform(Object.keys).or(z.tuple([]));
+const playthroughs = z.array(
+  z.object({ seconds_played: z.coerce.number().nonnegative().catch(0) }),
+);
+const shelves: [GameStatus, string][] = [
+  ['playing', 'Playing'],
+  ['finished', 'Played'],
+];
+
+function inJson<T>(shape: z.ZodType<T>): (text: string) => T | null {
+  return (text) => {
+    try {
+      return shape.parse(JSON.parse(text));
+    } catch {
+      return null;
+    }
+  };
+}
+
+const grouvee: LibraryFormat = {
+  source: 'grouvee',
+  known: [['name'], ['shelves'], ['giantbomb_id']],
+  game(cell, report) {
+    const names = (heading: string): string[] => report(cell(heading), inJson(keys)) ?? [];
+    const played = report(cell('dates'), inJson(playthroughs), 'badLength') ?? [];
+    const shelved = names('shelves');
+    return {
+      id: cell('id', 'giantbomb_id'),
+      title: cell('name'),
+      kind: 'video',
+      platform: names('platforms')[0],
+      maker: names('developers').join(', '),
+      year: yearOf(cell('release_date')),
+      genres: genresIn(names('genres').join(', ')),
+      status: shelves.find(([, shelf]) => shelved.includes(shelf))?.[0] ?? 'backlog',
+      rating: ratingOf(readNumber(cell('rating')), 5),
+      lifetimeMinutes: played.reduce((sum, it) => sum + it.seconds_played, 0) / 60,
+    };
+  },
+};
+
+const key = (heading: string): string => heading.toLowerCase().replace(/\s/g, '');
+
+/** The games of another app's library, or null when the sheet is not one. */
+export function readLibrary({ headings, rows, flaws: gridFlaws }: Grid): Reading | null {
+  const columns = new Map<string, number[]>();
+  headings
+    .map(key)
+    .forEach((heading, at) => columns.set(heading, [...(columns.get(heading) ?? []), at]));
+  // A sheet of plays may well have "Name" and "Playtime". No library has a plain "Date".
+  if (columns.has('date')) return null;
+  const format = [bggCollection, howLongToBeat, grouvee, playnite].find(({ known }) =>
+    known.every((group) => group.some((heading) => columns.has(key(heading)))),
+  );
+  if (!format) return null;
+  // Anyone's own list may have "Name" and "Playtime" too, and then the time is not in seconds.
+  const inSeconds = (at: number): boolean =>
+    rows.some(({ cells }) => /^\d{4,}$/.test(cells[at] ?? ''));
+  const timeColumns = ['timeplayed', 'playtime'].flatMap((heading) => columns.get(heading) ?? []);
+  if (
+    format === playnite &&
+    !PLAYNITE_ONLY.some((it) => columns.has(key(it))) &&
+    !timeColumns.some(inSeconds)
+  )
+    return null;
+  const flaws = [...gridFlaws];
+  const games = rows.flatMap(({ number: row, cells }) => {
+    const cell: Cell = (...wanted) =>
+      wanted
+        .flatMap((heading) => columns.get(key(heading)) ?? [])
+        .map((at) => cells[at])
+        .find(Boolean) ?? '';
+    const game = format.game(cell, reporter(flaws, row));
+    if (!game.title) flaws.push({ row, flaw: 'noGame', text: cells.filter(Boolean).join(', ') });
+    return game.title ? { ...game, id: game.id || madeId(fold(game.title)) } : [];
+  });
+  return library(format.source, oneEach(games), flaws);
+}

@@ -1,0 +1,25 @@
+export const MOST_MEGABYTES = 32;
+export const MOST_BYTES = MOST_MEGABYTES * 2 ** 20;
+export const MOST_RECORDS = 100_000;
+
+export type RefusalCause =
+  | 'tooBig'
+  | 'tooMany'
+  | 'empty'
+  | 'archive'
+  | 'notText'
+  | 'unknown'
+  | 'brokenJson'
+  | 'brokenXml'
+  | 'brokenQuotes';
+
+/** Thrown by a reader for a file that cannot be imported at all. */
+export class Refusal extends Error {
+  constructor(
+    readonly why: RefusalCause,
+    /** The line or row at fault, where one is known. */
+    readonly row = 0,
+  ) {
+    super(why);
+  }
+}
