@@ -1,5 +1,15 @@
 import { existsSync, statSync } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
+import {
+  appendFile,
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -32,8 +42,8 @@ export function nodeFileStore(dir: string): FileStore {
     source: async (path) => nodeSource(at(path)),
     async sink(path) {
       await mkdir(dirname(at(path)), { recursive: true });
-      const file = await open(at(path), 'w');
-      return { write: (bytes) => file.appendFile(bytes), close: () => file.close() };
+      await writeFile(at(path), '');
+      return { write: (bytes) => appendFile(at(path), bytes), close: async () => undefined };
     },
     async freeSpace() {
       const { bavail, bsize } = await statfs(tmpdir());

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { today } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
 import type { Journal } from '@/journal/journal';
-import { tally } from '@/journal/tallies/tally';
+import { recordSharedCard } from '@/journal/tallies/tally';
 import { capturePng } from '@/platform/capture';
 import { shareFile } from '@/platform/sharing';
 import { Button } from '@/ui/Button';
@@ -48,7 +48,7 @@ async function shareCard(
 ): Promise<void> {
   const uri = await capturePng(view, CARD.width * SHARPNESS, CARD.height * SHARPNESS);
   await shareFile({ uri, name: `${kind}-${today(journal.clock)}.png`, mimeType: 'image/png' });
-  await journal.write((tx) => tally(tx, 'cardShared'));
+  await recordSharedCard(journal);
 }
 
 export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactNode {

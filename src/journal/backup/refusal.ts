@@ -32,8 +32,8 @@ export function progressOver(
 ): (bytes: number) => void {
   let done = 0;
   return (bytes) => {
-    if (signal?.aborted) throw new Refusal('cancelled');
     done += bytes;
     onProgress?.(done / (totalBytes || 1));
+    if (signal?.aborted) throw new Refusal('cancelled');
   };
 }

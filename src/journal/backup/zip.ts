@@ -4,7 +4,7 @@ import {
   ZipReader,
   ZipWriter,
   type FileEntry,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+} from '@zip.js/zip.js/index-native.cjs';
 import type { ByteSink, ByteSource } from '@/platform/files/FileStore';
 import { Refusal } from './refusal';
 

@@ -10,7 +10,7 @@ import {
   type Means,
   type QuestSlot,
 } from '@/domain/quests/quests';
-import { addDays, calendarWeek, today, type Day } from '@/domain/time/days';
+import { addDays, calendarWeek, dayIn, today, type Day } from '@/domain/time/days';
 import { pay } from '../gold/ledger';
 import type { Journal, Reader, Tx } from '../journal';
 import { readMeasures } from '../measures/readMeasures';
@@ -26,11 +26,8 @@ function itself({ monday, slot }: Quest): SQL | undefined {
   return and(eq(quests.monday, monday), eq(quests.slot, slot));
 }
 
-export async function weekQuests(reader: Reader): Promise<Quest[]> {
-  const rows = await reader.db
-    .select()
-    .from(quests)
-    .where(eq(quests.monday, thisMonday(reader)));
+export async function weekQuests(reader: Reader, monday = thisMonday(reader)): Promise<Quest[]> {
+  const rows = await reader.db.select().from(quests).where(eq(quests.monday, monday));
   return rows.sort((a, b) => questSlots.indexOf(a.slot) - questSlots.indexOf(b.slot));
 }
 
@@ -64,13 +61,23 @@ async function setQuests(tx: Tx): Promise<Quest[]> {
   return weekQuests(tx);
 }
 
-/** Brings this week's quests up to date, and gives those that have moved. */
-export async function advanceQuests(tx: Tx): Promise<Quest[]> {
-  const open = (await setQuests(tx)).filter((quest) => quest.doneOn === null);
-  const now = today(tx.clock);
+/**
+ * Brings this week's quests up to date, and gives those that have moved. A session that began last
+ * week and ended in this one moves last week's, on whose day it lies.
+ */
+export async function advanceQuests(
+  tx: Tx,
+  session?: { day: Day; endedAt: number | null },
+): Promise<Quest[]> {
+  const monday = thisMonday(tx);
+  const ranOver =
+    session?.endedAt && session.day < monday && dayIn(tx.clock.zone(), session.endedAt) >= monday;
+  const day = ranOver ? session.day : today(tx.clock);
+  const week = ranOver ? await weekQuests(tx, calendarWeek(day).from) : await setQuests(tx);
+  const open = week.filter((quest) => quest.doneOn === null);
   const measures = open.map((quest) => questTemplates[quest.templateId].measure);
   const readings = await readMeasures(tx, measures, {
-    days: calendarWeek(now),
+    days: calendarWeek(day),
     skipLeftOut: true,
     skipImported: true,
   });
@@ -79,7 +86,7 @@ export async function advanceQuests(tx: Tx): Promise<Quest[]> {
     const template = questTemplates[quest.templateId];
     const progress = progressTo(template, readings);
     if (progress <= quest.progress) continue;
-    const change = { progress, doneOn: progress === template.target ? now : null };
+    const change = { progress, doneOn: progress === template.target ? day : null };
     await tx.db.update(quests).set(change).where(itself(quest));
     moved.push({ ...quest, ...change });
   }

@@ -36,7 +36,7 @@ async function rewardPlay(tx: Tx, session: PlayedSession): Promise<PlayRewards> 
     meal,
     gold: await payForPlay(tx, session, favoured),
     seasonXp: await earnSeasonXp(tx, session),
-    quests: await advanceQuests(tx),
+    quests: await advanceQuests(tx, session),
     arrivals: await bringArrivals(tx, session.id, meal?.id),
   };
 }

@@ -1,11 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { tallies } from '@/db/schema';
 import type { Tally } from '@/domain/tallies';
-import type { Tx } from '../journal';
+import type { Journal, Tx } from '../journal';
 
 export async function tally({ db }: Tx, name: Tally, by = 1): Promise<void> {
   await db
     .insert(tallies)
     .values({ name, count: by })
     .onConflictDoUpdate({ target: tallies.name, set: { count: sql`${tallies.count} + ${by}` } });
+}
+
+export function recordSharedCard(journal: Journal): Promise<void> {
+  return journal.write((tx) => tally(tx, 'cardShared'));
 }

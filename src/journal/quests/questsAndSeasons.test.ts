@@ -1,0 +1,220 @@
+import * as fc from 'fast-check';
+import { questsInLine, questSlots, questTemplates } from '@/domain/quests/quests';
+import { levelsFilled, seasonLevel } from '@/domain/seasons/season';
+import { blankSeat } from '@/domain/sessions/draft';
+import { cosmeticIds } from '@/domain/shop/cosmetics';
+import { MINUTE } from '@/domain/time/clock';
+import { addDays } from '@/domain/time/days';
+import { allRows } from '@/testing/fullJournal';
+import { logPlay, testJournal } from '@/testing/testJournal';
+import { addGame } from '../games/addGame';
+import { goldBalance } from '../gold/ledger';
+import { addPlayer } from '../players/playerCommands';
+import { claimSeason, listSeasons } from '../seasons/seasons';
+import { deleteSession } from '../sessions/deleteSession';
+import { newDraft } from '../sessions/newDraft';
+import { saveSession } from '../sessions/saveSession';
+import { openEdit } from '../sessions/sessionDrafts';
+import { buyCosmetic } from '../shop/shopCommands';
+import { upkeep } from '../upkeep';
+import { claimQuest, swapQuest, weekQuests } from './quests';
+
+async function withShelf(now, zone?) {
+  const journal = await testJournal({ now, zone });
+  const games = [
+    await addGame(journal, { title: 'A', kind: 'video', genres: ['rpg'] }),
+    await addGame(journal, { title: 'B', kind: 'board', genres: ['party'] }),
+  ];
+  return { journal, games };
+}
+
+async function travel(journal, time) {
+  journal.clock.set(time);
+  await upkeep(journal);
+}
+
+const keen = {
+  note: 'Fun',
+  mood: 4,
+  location: 'Home',
+  outcome: 'win',
+  moments: [{ kind: 'boss', label: null }],
+};
+
+test('there are 24 templates or more, and every journal has a feasible quest and a swap for each slot', async () => {
+  expect(Object.keys(questTemplates).length).toBeGreaterThanOrEqual(24);
+  const few = fc.nat(3);
+  await fc.assert(
+    fc.property(
+      fc.record({
+        games: few,
+        kinds: few,
+        genres: few,
+        players: few,
+        dustyGames: few,
+        unplayedGames: few,
+      }),
+      fc.nat(500),
+      (means, week) => {
+        for (const slot of questSlots)
+          expect(
+            questsInLine(slot, addDays('2026-01-05', 7 * week), means).length,
+          ).toBeGreaterThanOrEqual(2);
+      },
+    ),
+    { seed: 1 },
+  );
+});
+
+test('quests turn at Monday 00:00, keep through a zone change, and come back after a wrong clock', async () => {
+  const { journal, games } = await withShelf('2026-11-01T03:30', 'America/Los_Angeles');
+  await logPlay(journal, games[0]);
+  const real = [await weekQuests(journal), await listSeasons(journal)];
+  journal.clock.flyTo('America/Denver');
+  await travel(journal, '2026-11-01T23:59');
+  expect([await weekQuests(journal), await listSeasons(journal)]).toEqual(real);
+  await travel(journal, '2027-11-01T12:00');
+  expect((await listSeasons(journal))[0]).toMatchObject({ firstDay: '2027-10-01', xp: 0 });
+  await travel(journal, '2026-11-01T12:00');
+  expect((await weekQuests(journal)).map((it) => it.templateId)).toEqual(
+    real[0].map((it) => it.templateId),
+  );
+  expect((await listSeasons(journal))[0].firstDay).toBe('2026-10-01');
+  await travel(journal, '2026-11-02T00:00');
+  expect((await weekQuests(journal)).map((it) => it.monday)).toEqual(Array(3).fill('2026-11-02'));
+});
+
+test("Sunday 23:30 to Monday 01:30 counts in Sunday's quests and not in Monday's, and the necro cat arrives", async () => {
+  const { journal, games } = await withShelf('2026-03-08T23:30');
+  journal.clock.pass(120);
+  expect((await logPlay(journal, games[0], { ...keen, minutes: 120 })).rewards.arrivals).toContain(
+    'necroCat',
+  );
+  const { quests } = await allRows(journal);
+  const moved = (monday) => quests.filter((it) => it.monday === monday && it.progress > 0).length;
+  expect(moved('2026-03-02')).toBeGreaterThan(0);
+  expect(moved('2026-03-09')).toBe(0);
+});
+
+test('one swap a week, a double tap claims once, and the rest is claimed when the week and season end', async () => {
+  const { journal, games } = await withShelf('2026-03-28T15:00');
+  expect([await swapQuest(journal, 'journal'), await swapQuest(journal, 'easy')]).toEqual([
+    true,
+    false,
+  ]);
+  for (const day of ['26', '27', '28'])
+    await logPlay(journal, games[day % 2], {
+      ...keen,
+      start: `2026-03-${day}T10:00`,
+      minutes: day === '28' ? 30 : 120,
+    });
+  const done = (await weekQuests(journal)).filter((it) => it.doneOn);
+  const before = await goldBalance(journal);
+  await Promise.all([claimQuest(journal, done[0].slot), claimQuest(journal, done[0].slot)]);
+  expect(await goldBalance(journal)).toBe(before + 30);
+  await travel(journal, '2026-04-01T09:00');
+  const [current, past] = await listSeasons(journal);
+  expect([current.xp, past.xp]).toEqual([0, 180 + 135 + 30 + 80 * done.length]);
+  expect(await goldBalance(journal)).toBe(before + 30 * done.length + 20 * levelsFilled(past.xp));
+});
+
+test('whatever happens, gold is its ledger and never negative, nothing pays twice, and nothing earned is lost', async () => {
+  const step = fc.record({
+    act: fc.constantFrom('log', 'log', 'log', 'edit', 'delete', 'claim', 'buy', 'jump', 'fly'),
+    n: fc.nat(400),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 30 }), async (steps) => {
+      const { journal, games } = await withShelf('2026-03-25T20:00');
+      const { clock } = journal;
+      const twice = (command) => Promise.all([command(), command()]);
+      let before = await allRows(journal);
+      for (const { act, n } of steps) {
+        const some = before.sessions[n % (before.sessions.length || 1)]?.id;
+        const resized = (draft) => ({
+          ...draft,
+          ...keen,
+          timing: {
+            ...draft.timing,
+            startedAt: draft.timing.startedAt - n * MINUTE,
+            activeMs: (n + 1) * MINUTE,
+          },
+        });
+        const draft =
+          act === 'log'
+            ? await newDraft(journal, games[n % 2])
+            : act === 'edit' && some && (await openEdit(journal, some)).draft;
+        if (draft) await twice(() => saveSession(journal, resized(draft)));
+        if (act === 'delete' && some) await deleteSession(journal, some);
+        if (act === 'claim')
+          await twice(() =>
+            claimQuest(journal, questSlots[n % 3]).then(() => claimSeason(journal)),
+          );
+        if (act === 'buy') await twice(() => buyCosmetic(journal, cosmeticIds[n % 8]));
+        if (act === 'jump') clock.pass((n - 120) * 60);
+        if (act === 'fly') clock.flyTo(['Pacific/Kiritimati', 'Pacific/Honolulu'][n % 2]);
+        await twice(() => upkeep(journal));
+
+        const now = await allRows(journal);
+        const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
+        expect(await goldBalance(journal)).toBe(sum(now.gold, 'amount'));
+        expect(sum(now.gold, 'amount')).toBeGreaterThanOrEqual(0);
+        expect(now.gold.slice(0, before.gold.length)).toEqual(before.gold);
+        expect(now.trophies).toEqual(expect.arrayContaining(before.trophies));
+        for (const [table, field] of [
+          ['creatures', 'xp'],
+          ['seasons', 'xp'],
+          ['quests', 'progress'],
+          ['meals', 'fullMinutes'],
+        ]) {
+          expect(sum(now[table], field)).toBeGreaterThanOrEqual(sum(before[table], field));
+        }
+        const paid = (reason) => now.gold.filter((line) => line.reason === reason);
+        expect([paid('quest').length, paid('season').length, paid('purchase').length]).toEqual([
+          sum(now.quests, 'claimed'),
+          sum(now.seasons, 'claimedLevels'),
+          now.cosmetics.filter((it) => it.source === 'shop').length,
+        ]);
+        expect(now.meals.length - before.meals.length).toBeLessThanOrEqual(1);
+        before = now;
+      }
+    }),
+    { seed: 6, numRuns: 12 },
+  );
+});
+
+describe('a simulated year', () => {
+  /** Someone who fills in the form and follows the quests as far as their hours allow. */
+  async function year(hoursAWeek, playDays) {
+    const { journal, games } = await withShelf('2024-01-01T08:00');
+    const seats = ['me', await addPlayer(journal, { name: 'Ann' })].map((id) => blankSeat(id));
+    let finishedInWeek = null;
+    for (let week = 0; week < 52; week++) {
+      for (const [at, day] of playDays.entries()) {
+        const minutes = (hoursAWeek * 60) / playDays.length;
+        await travel(journal, `${addDays('2024-01-01', 7 * week + day)}T12:00`);
+        journal.clock.pass(minutes);
+        await logPlay(journal, games[at % 2], { ...keen, minutes, ...(at % 2 && { seats }) });
+      }
+      for (const slot of questSlots) await claimQuest(journal, slot);
+      if (levelsFilled((await listSeasons(journal))[0].xp) === 30)
+        finishedInWeek ??= (week % 13) + 1;
+    }
+    await travel(journal, '2025-01-01T12:00');
+    return {
+      gold: await goldBalance(journal),
+      levels: (await listSeasons(journal)).slice(1).map(({ xp }) => seasonLevel(xp)),
+      finishedInWeek,
+    };
+  }
+
+  test('3 hours a week reach level 24 in every season', async () => {
+    expect(Math.min(...(await year(3, [1, 5])).levels)).toBeGreaterThanOrEqual(24);
+  });
+
+  test('10 hours finish a season in week 10 or later, and 30 earn at most 25% more gold', async () => {
+    const [ten, thirty] = [await year(10, [0, 2, 4, 5]), await year(30, [0, 1, 2, 3, 4, 5, 6])];
+    expect(ten.finishedInWeek).toBeGreaterThanOrEqual(10);
+    expect(thirty.gold / ten.gold).toBeLessThanOrEqual(1.25);
+  });
+});
