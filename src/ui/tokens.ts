@@ -56,4 +56,4 @@ export const sizes = {
   desk: 900,
 } as const;
 
-export const fonts = { display: 'PressStart2P', label: 'Tiny5' } as const;
+export const fonts = { display: 'PressStart2P', label: 'TavernLabel' } as const;

@@ -49,6 +49,7 @@ export function Timeline({ period, scope, by, open, days }: Props): ReactNode {
           label: stepLabel(step, it, period === 'week', t),
           value: valueOf(it, by),
         })),
+        by,
         t,
       ),
     [steps, step, period, by, t],
@@ -104,6 +105,7 @@ export function Weekdays({ by, open, days }: Props): ReactNode {
           label: t.format.weekday(at + 1, 'short'),
           value: valueOf(it, by),
         })),
+        by,
         t,
       ),
     [weekdays, by, t],
@@ -124,6 +126,7 @@ export function HoursOfDay({ scope }: StatsView): ReactNode {
       hours?.some(Boolean) &&
       barOption(
         hours.map((ms, hour) => ({ label: String(hour), value: ms / HOUR })),
+        'hours',
         t,
       ),
     [hours, t],

@@ -17,6 +17,7 @@ export const stats = {
   },
   rankBy: 'Count',
   rankings: { hours: 'By hours', plays: 'By plays' },
+  hourMark: 'h',
   timeline: 'Over time',
   calendar: 'Calendar',
   topGames: 'Top games',

@@ -18,6 +18,7 @@ export const stats: Dictionary['stats'] = {
   },
   rankBy: 'Что считать',
   rankings: { hours: 'По часам', plays: 'По сессиям' },
+  hourMark: 'ч',
   timeline: 'Динамика',
   calendar: 'Календарь',
   topGames: 'Главные игры',

@@ -23,11 +23,15 @@ export function SessionCard({ subject, showNote, hideNames }: CardProps): ReactN
   if (!stored || !game) return stored === null && <BlankCard />;
   const { session, seats, moments, photos } = stored;
   const note = showNote && session.note;
+  const better = session.scoring === 'low' ? -1 : 1;
   const ranked =
     seats.length > 1
       ? seats
           .map((seat, at) => ({ ...seat, at }))
-          .sort((a, b) => Number(b.winner) - Number(a.winner))
+          .sort(
+            (a, b) =>
+              Number(b.winner) - Number(a.winner) || better * ((b.score ?? 0) - (a.score ?? 0)),
+          )
       : [];
   const size = ranked.length > 0 ? (note ? 96 : 144) : note ? 168 : 240;
   return (

@@ -13,7 +13,7 @@ const points = ['Пн', 'Вт', 'Ср', 'Чт', 'Пт', 'Сб'].map((label, at) 
 const days = [{ day: '2026-03-17', value: 2 }];
 
 test.each([
-  ['bars', barOption(points, ru), 'Сб'],
+  ['bars', barOption(points, 'hours', ru), 'Сб'],
   ['a wall calendar', calendarOption({ from: '2026-03-01', to: '2026-03-31' }, days, ru), '17'],
   ['a year calendar', calendarOption({ from: '2026-01-01', to: '2026-12-31' }, days, ru), 'Дек'],
   ['the star', starOption(points), 'Чт'],

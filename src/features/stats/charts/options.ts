@@ -1,6 +1,7 @@
 import type { EChartsCoreOption } from 'echarts/core';
 import { daysBetween, type Day, type DayRange } from '@/domain/time/days';
 import type { Dictionary } from '@/i18n/dictionary';
+import type { Ranking } from '@/journal/stats/gameStats';
 import { colours } from '@/ui/tokens';
 
 export interface Point {
@@ -12,11 +13,11 @@ const text = { color: colours.muted, fontSize: 12 };
 const still = { animation: false, textStyle: text };
 const MOST_LABELS = 12;
 
-export function barOption(points: readonly Point[], t: Dictionary): EChartsCoreOption {
+export function barOption(points: readonly Point[], by: Ranking, t: Dictionary): EChartsCoreOption {
   const top = Math.max(...points.map(({ value }) => value));
   return {
     ...still,
-    grid: { left: 40, right: 4, top: 10, bottom: 24, outerBoundsMode: 'none' },
+    grid: { left: top >= 1000 ? 56 : 46, right: 4, top: 10, bottom: 24, outerBoundsMode: 'none' },
     xAxis: {
       type: 'category',
       data: points.map(({ label }) => label),
@@ -26,8 +27,15 @@ export function barOption(points: readonly Point[], t: Dictionary): EChartsCoreO
     yAxis: {
       type: 'value',
       splitNumber: 3,
+      minInterval: by === 'hours' ? 0.25 : 1,
       splitLine: { lineStyle: { color: colours.panel, width: 2 } },
-      axisLabel: { ...text, formatter: (value: number) => t.format.number(value, 2) },
+      axisLabel: {
+        ...text,
+        formatter: (value: number) =>
+          by === 'hours'
+            ? `${t.format.number(value, 2)} ${t.stats.hourMark}`
+            : t.format.number(value),
+      },
     },
     series: [
       {
