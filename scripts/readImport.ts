@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { hash, randomInt, randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, resolve } from 'node:path';
@@ -35,6 +35,7 @@ async function main(paths: string[]): Promise<void> {
   const journal = createJournal(await openDatabase(nodeDriver()), {
     clock: { now: Date.now, zone: () => SystemZone.instance },
     newId: randomUUID,
+    sha256: async (bytes) => hash('sha256', bytes),
     random: () => randomInt(2 ** 32),
     files: nodeFileStore(tmpdir()),
   });
