@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { stackOf, tabs, type Tab } from '@/features/shell/routes';
 import { useT } from '@/i18n/useT';
@@ -9,8 +9,11 @@ import { colours, sizes } from '@/ui/tokens';
 import { linking } from './linking';
 import { Overlays } from './Overlays';
 import { ScreenGuard } from './ScreenGuard';
-import { screens } from './screens';
+import { preloadScreens, screens } from './screens';
 import { TabBar } from './TabBar';
+
+/** By then the tavern has been drawn. */
+const PRELOAD_AFTER_MS = 400;
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -40,6 +43,14 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
 export function Navigation({ firstTab }: { firstTab: Tab }): ReactNode {
   const { appName } = useT().common;
   const side = useWindowDimensions().width >= sizes.desk;
+  useEffect(() => {
+    // A screen that cannot be loaded now says so when it is opened.
+    const timeout = setTimeout(
+      () => void preloadScreens().catch(() => undefined),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, []);
   return (
     <NavigationContainer
       theme={theme}

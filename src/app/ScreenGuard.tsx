@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { causeOf } from '@/features/shell/causeOf';
 import { Screen } from '@/features/shell/Screen';
@@ -8,7 +8,7 @@ import { ScreenFocus } from '@/features/shell/screenFocus';
 import { useGo } from '@/features/shell/useGo';
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/states';
+import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/Text';
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactNode {
@@ -35,7 +35,7 @@ export function ScreenGuard({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScreenFocus value={focused}>
       <ErrorBoundary FallbackComponent={Crashed} onReset={reset} resetKeys={[focused]}>
-        <Suspense fallback={<Loading />}>{children}</Suspense>
+        {children}
       </ErrorBoundary>
     </ScreenFocus>
   );

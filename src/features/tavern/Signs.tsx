@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { EmblemName } from '@/art/emblems';
 import { useT } from '@/i18n/useT';
 import { frames } from '@/ui/frame';
@@ -10,13 +10,15 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useGo } from '../shell/useGo';
 
-type SignProps = Omit<TapProps, 'children'> & { emblem: EmblemName; text: string };
+const ROOM_FOR_EMBLEMS = 360;
+
+type SignProps = Omit<TapProps, 'children'> & { emblem: EmblemName | null; text: string };
 
 function Sign({ emblem, text, ...tap }: SignProps): ReactNode {
   return (
     <Tap {...tap}>
       <Inline gap="xs" justify="center" style={[frames.timber, styles.face]}>
-        <Emblem name={emblem} scale={1.5} />
+        {emblem && <Emblem name={emblem} scale={1.5} />}
         <Text variant="label" colour="amberLight" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {text}
         </Text>
@@ -40,6 +42,7 @@ export function GoldSign({ gold }: { gold: number }): ReactNode {
 }
 
 export function Signposts(): ReactNode {
+  const roomy = useWindowDimensions().width >= ROOM_FOR_EMBLEMS;
   const { signs } = useT().tavern;
   const go = useGo();
   return (
@@ -47,7 +50,7 @@ export function Signposts(): ReactNode {
       {(['bestiary', 'quests', 'shop'] as const).map((route) => (
         <Sign
           key={route}
-          emblem={route}
+          emblem={roomy ? route : null}
           text={signs[route]}
           label={signs[route]}
           onPress={() => go.to(route)}

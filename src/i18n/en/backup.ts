@@ -32,7 +32,7 @@ export const backup = {
   },
   unchanged: 'Nothing was changed.',
   sample: {
-    open: 'Look around a sample journal',
+    open: 'See a sample journal',
     banner: 'Sample journal. Nothing is kept.',
     leave: 'Leave',
   },

@@ -34,7 +34,7 @@ export const backup: Dictionary['backup'] = {
   },
   unchanged: 'Ничего не изменилось.',
   sample: {
-    open: 'Посмотреть пример дневника',
+    open: 'Посмотреть пример',
     banner: 'Это пример, он не сохраняется.',
     leave: 'Выйти',
   },

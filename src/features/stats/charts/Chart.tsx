@@ -1,5 +1,5 @@
 import type { EChartsCoreOption } from 'echarts/core';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useT } from '@/i18n/useT';
 import { IconButton } from '@/ui/Button';
@@ -7,8 +7,9 @@ import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
+import { later } from '../../shell/later';
 
-const EChart = lazy(() => import('./EChart'));
+const EChart = later(async () => (await import('./EChart')).EChart);
 
 /** One bar, day or axis in words. */
 export interface ChartLine {
@@ -46,16 +47,14 @@ export function Chart({
   const width = Math.max(room, minWidth);
   const drawing = (
     <View role="img" aria-label={title} testID="chart" style={{ width, height }}>
-      <Suspense>
-        {room > 0 && (
-          <EChart
-            option={option}
-            width={width}
-            height={height}
-            onPick={lines[0]?.open && ((index) => lines[index]?.open?.())}
-          />
-        )}
-      </Suspense>
+      {room > 0 && (
+        <EChart
+          option={option}
+          width={width}
+          height={height}
+          onPick={lines[0]?.open && ((index) => lines[index]?.open?.())}
+        />
+      )}
     </View>
   );
   return (

@@ -23,7 +23,7 @@ export interface EChartProps {
 }
 
 /** The only file that loads the chart library. */
-export default function EChart({ option, width, height, onPick }: EChartProps): ReactNode {
+export function EChart({ option, width, height, onPick }: EChartProps): ReactNode {
   const element = useRef(null);
   const chart = useRef<EChartsType>(null);
   const pick = useEffectEvent((index: number) => onPick?.(index));

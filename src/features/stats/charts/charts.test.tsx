@@ -18,7 +18,7 @@ test.each([
   ['a year calendar', calendarOption({ from: '2026-01-01', to: '2026-12-31' }, days, ru), 'Дек'],
   ['the star', starOption(points), 'Чт'],
 ])('the phone renderer draws %s', async (_, option, text) => {
-  const EChart = (await import('./EChart')).default;
+  const { EChart } = await import('./EChart');
   await render(<EChart option={option} width={360} height={240} onPick={() => undefined} />);
   await screen.findByTestId('component');
   const drawn = JSON.stringify(screen.toJSON());
