@@ -1,6 +1,15 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { App } from '@/app/App';
+
+// The query cache's five-minute timers would keep jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 const PATIENCE = { timeout: 30_000 };
 

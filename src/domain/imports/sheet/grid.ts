@@ -30,9 +30,18 @@ function likeness(cells: string[]): number {
   return roles.includes('game') || roles.includes('name') || roles.length > 1 ? roles.length : 0;
 }
 
+/** A spreadsheet that expects another delimiter puts each line in one cell, and saves it quoted. */
+function unwrapped(cells: string[], delimiter: string): string[] {
+  const [only] = cells;
+  if (cells.length > 1 || !only?.includes(delimiter)) return cells;
+  return Papa.parse<string[]>(only, { delimiter }).data[0] ?? cells;
+}
+
 function findHeadings(text: string): { delimiter: string; at: number | null } {
   const tries = DELIMITERS.map((delimiter) => {
-    const top = Papa.parse<string[]>(text, { delimiter, preview: TOP_ROWS }).data;
+    const top = Papa.parse<string[]>(text, { delimiter, preview: TOP_ROWS }).data.map(
+      (cells, at) => (at === 0 ? unwrapped(cells, delimiter) : cells),
+    );
     const scores = top.map(likeness);
     const score = Math.max(...scores);
     const wide = top.filter((cells) => filled(cells) > 1);
@@ -55,7 +64,14 @@ function cellOf(raw: string): string {
 
 export function readGrid(text: string): Grid {
   const { delimiter, at } = findHeadings(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // A file typed by hand has a space after each comma, which would hide the quotation mark after it.
+  const spaced = delimiter === ',' && /^[^\n,"]+(, [^\n,"]+)+\n/.test(text);
+  const { data: parsed, errors } = Papa.parse<string[]>(
+    spaced ? text.replace(/, "(?!")/g, ',"') : text,
+    { delimiter, newline: '\n' },
+  );
+  const top = at === null ? [] : unwrapped(parsed[at]!, delimiter);
+  const data = top.length === 1 ? parsed : parsed.map((cells) => unwrapped(cells, delimiter));
   // A stray quotation mark swallows the rows after it.
   if (errors[0]) throw new Refusal('brokenQuotes', (errors[0].row ?? 0) + 1);
   const width = data.reduce((widest, cells) => Math.max(widest, cells.length), 0);

@@ -1,7 +1,7 @@
 import { fold } from '../../text/fold';
 import { HOUR } from '../../time/clock';
 import { lengthUnits, readLength, readNumber, type LengthUnit } from '../amounts';
-import { dateOrderOf, readTime, type DateOrder } from '../dates';
+import { dateOrderOf, readDate, readTime, type DateOrder } from '../dates';
 import type { Grid } from './grid';
 import { roleOfHeading, type HeadingRole, type Role } from './roles';
 
@@ -28,6 +28,9 @@ export interface Layout {
 const LONGEST_PLAY_MS = 6 * HOUR;
 /** Bare lengths that are all below this could as well be hours as minutes. */
 const FEW = 10;
+/** Dates that a list of games has. */
+const GAME_DATES =
+  /add|finish|complet|beat|releas|last|start|bought|purchas|acquir|modif|updat|добав|выход|выпуск|пройд|прохожд|последн|покуп|начал/i;
 /** These may stand in several columns. Of the others only the first is read. */
 const repeating: readonly Role[] = [
   'players',
@@ -85,6 +88,10 @@ function settle(
         ? guess
         : 'result';
     case null: {
+      // Without its dates a sheet of plays would pass for a list of games.
+      const dates =
+        !has('date') && cells().length > 0 && !numeric() && cells().every((cell) => readDate(cell));
+      if (dates && !GAME_DATES.test(grid.headings[column] ?? '')) return 'date';
       const winners = columnOf(grid, guesses.indexOf('winner'));
       const name = fold(grid.headings[column] ?? '');
       return numeric() && winners.some((winner) => fold(winner) === name) ? 'scoreOf' : null;
