@@ -32,6 +32,8 @@ export interface GameForm extends Facts {
   catalogueId: string | null;
   /** What the user has set, which the catalogue leaves alone. */
   own: (keyof Facts)[];
+  /** The stored game as it was when an edit began. */
+  before?: GameForm;
 }
 
 export function blankGameForm(gameId: string): GameForm {
@@ -64,6 +66,17 @@ export function withOwn(form: GameForm, facts: Partial<Facts>): GameForm {
 export function withFound(form: GameForm, facts: Partial<Facts>): GameForm {
   const free = Object.entries(facts).filter(([field]) => !form.own.includes(field as keyof Facts));
   return { ...form, ...Object.fromEntries(free) };
+}
+
+/**
+ * What was typed, laid over the game as it is stored now. A form can stay open or unsaved for days,
+ * and must not undo what a session or a merge has changed meanwhile.
+ */
+export function overStored({ before, ...typed }: GameForm, stored: GameForm): GameForm {
+  const edits = Object.entries(typed).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof GameForm]),
+  );
+  return { ...stored, ...Object.fromEntries(edits), before: stored };
 }
 
 /** Ancient games have negative years. */

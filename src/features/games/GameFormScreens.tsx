@@ -14,7 +14,9 @@ import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Emblem } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
 import { Notice } from '@/ui/states';
+import { useCopyingPictures } from '../photos/useTakeIn';
 import { useSettings } from '../settings/useSettings';
 import type { ScreenProps } from '../shell/routes';
 import { Screen } from '../shell/Screen';
@@ -25,6 +27,7 @@ import { useKept } from '../shell/useKept';
 import { useOnce } from '../shell/useOnce';
 import { useRead } from '../shell/useRead';
 import { CatalogueResults } from './CatalogueResults';
+import { GameCover } from './GameCover';
 import { GameDetailFields } from './GameDetailFields';
 import { usePick } from './usePick';
 
@@ -36,10 +39,23 @@ interface FormProps {
   asked?: boolean;
 }
 
+/** What a pick has brought, since its fields lie further down than the screen reaches. */
+function FilledIn({ form }: { form: GameForm }): ReactNode {
+  const t = useT();
+  return (
+    <Row
+      title={[form.year, form.maker].filter(Boolean).join(' · ') || form.title}
+      detail={form.genres.map((genre) => t.common.genres[genre]).join(' · ')}
+      lead={<GameCover game={{ ...form, coverPath: form.cover.path }} size={48} />}
+    />
+  );
+}
+
 function Form({ opened, notice, isNew, asked = false }: FormProps): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
+  const copying = useCopyingPictures();
   const mayLookUp = useSettings()[0]?.catalogueLookup;
   const [form, change] = useKept(opened.draft, (typed) => run(keepDraft, opened.key, typed));
   const [lookingUp, setLookingUp] = useState(isNew || asked);
@@ -66,7 +82,13 @@ function Form({ opened, notice, isNew, asked = false }: FormProps): ReactNode {
       footer={
         <>
           {farProblem && <Notice tone="warning" text={t.games.problems[farProblem]} />}
-          <Button look="primary" icon="check" label={t.common.save} onPress={save} />
+          <Button
+            look="primary"
+            icon="check"
+            label={t.common.save}
+            disabled={copying}
+            onPress={save}
+          />
         </>
       }
     >
@@ -87,6 +109,7 @@ function Form({ opened, notice, isNew, asked = false }: FormProps): ReactNode {
       {mayLookUp && lookingUp && (
         <CatalogueResults title={form.title === picked?.title ? null : form.title} onPick={pick} />
       )}
+      {form.title === picked?.title && <FilledIn form={form} />}
       {mayLookUp && !lookingUp && (
         <Button icon="globe" label={t.games.catalogue.now} onPress={() => setLookingUp(true)} />
       )}

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useT } from '@/i18n/useT';
-import { keepCover } from '@/journal/games/covers';
+import { keepCover, storeCover } from '@/journal/games/covers';
 import type { Journal } from '@/journal/journal';
 import { openCatalogue } from '@/platform/catalogue';
-import type { CatalogueHit } from '@/platform/catalogue/Catalogue';
+import type { CatalogueHit, CoverFile } from '@/platform/catalogue/Catalogue';
 
 const PAUSE_MS = 400;
 const FEWEST_LETTERS = 2;
@@ -33,9 +33,18 @@ export function useLookup(typed: string | null): Lookup {
   return data ?? (isError ? 'unavailable' : 'searching');
 }
 
+async function download(url: string): Promise<CoverFile> {
+  return (await openCatalogue()).cover(url);
+}
+
+/** The path of the downloaded cover, or null when it cannot be had now. */
+export function downloadCover(journal: Journal, url: string): Promise<string | null> {
+  return download(url)
+    .then((file) => storeCover(journal, file))
+    .catch(() => null);
+}
+
 /** A cover that cannot be had now is asked for again when the game is next opened. */
 export function fetchCover(journal: Journal, gameId: string): Promise<void> {
-  return keepCover(journal, gameId, async (url) => (await openCatalogue()).cover(url)).catch(
-    () => undefined,
-  );
+  return keepCover(journal, gameId, download).catch(() => undefined);
 }

@@ -5,7 +5,9 @@ import { fillInGame } from '@/journal/games/covers';
 import { openCatalogue } from '@/platform/catalogue';
 import type { CatalogueHit } from '@/platform/catalogue/Catalogue';
 import { useCommand } from '../shell/useCommand';
+import { useJournal } from '../shell/useJournal';
 import type { Change } from '../shell/useKept';
+import { downloadCover } from './useCatalogue';
 
 export interface Pick {
   pick(hit: CatalogueHit): Promise<void>;
@@ -15,13 +17,19 @@ export interface Pick {
   failed: boolean;
 }
 
-/** Fills the form from a catalogue hit at once, and again when its details have come. */
+/** Fills the form from a catalogue hit at once, and again as its details and its cover come. */
 export function usePick(gameId: string, change: Change<GameForm>): Pick {
   const { language } = useT();
   const run = useCommand();
+  const journal = useJournal();
   const saved = useRef(false);
   const [picked, setPicked] = useState<CatalogueHit | null>(null);
   const [failed, setFailed] = useState(false);
+
+  const fill = async (hit: CatalogueHit, facts: Partial<Facts>): Promise<void> => {
+    if (saved.current) await run(fillInGame, gameId, hit.id, facts);
+    else change((form) => (form.catalogueId === hit.id ? withFound(form, facts) : {}));
+  };
 
   const pick = async (hit: CatalogueHit): Promise<void> => {
     setPicked(hit);
@@ -38,13 +46,11 @@ export function usePick(gameId: string, change: Change<GameForm>): Pick {
       .then((catalogue) => catalogue.details(hit, language))
       .catch(() => null);
     if (!details) return setFailed(true);
-    const rest = {
-      maker: details.maker ?? '',
-      genres: details.genres,
-      cover: { path: null, source: details.coverUrl },
-    };
-    if (saved.current) await run(fillInGame, gameId, hit.id, rest);
-    else change((form) => (form.catalogueId === hit.id ? withFound(form, rest) : {}));
+    const { maker, genres, coverUrl: source } = details;
+    await fill(hit, { maker: maker ?? '', genres, cover: { path: null, source } });
+    // Once the game is saved, its own screen fetches the cover.
+    const path = source && !saved.current && (await downloadCover(journal, source));
+    if (path) await fill(hit, { cover: { path, source } });
   };
 
   return { pick, picked, failed, markSaved: () => void (saved.current = true) };

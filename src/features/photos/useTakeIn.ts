@@ -1,3 +1,4 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useT } from '@/i18n/useT';
 import type { World } from '@/journal/journal';
@@ -14,20 +15,22 @@ export interface TakeIn<T> {
   hint: string | null;
 }
 
+const copying = { mutationKey: ['copying pictures'] };
+
+/** True while picked pictures are still being copied. A form that was saved now would lose them. */
+export function useCopyingPictures(): boolean {
+  return useIsMutating(copying) > 0;
+}
+
 export function useTakeIn<T>(
   copy: (world: World, scale: Pictures['scale'], found: FoundPicture) => Promise<T>,
 ): TakeIn<T> {
   const t = useT();
   const journal = useJournal();
-  const [busy, setBusy] = useState(false);
   const [hint, setHint] = useState<string | null>(null);
-  const take = async (picking: Promise<Picking>): Promise<T[]> => {
-    const picked = await picking;
-    setHint(picked.kind === 'picked' ? null : t.photos[picked.kind]);
-    if (picked.kind !== 'picked') return [];
-    setBusy(true);
+  const copyAll = async (all: FoundPicture[]): Promise<T[]> => {
     const taken: T[] = [];
-    for (const found of picked.pictures) {
+    for (const found of all) {
       try {
         taken.push(await copy(journal, pictures.scale, found));
       } catch (error) {
@@ -35,8 +38,13 @@ export function useTakeIn<T>(
         setHint(t.photos.unreadable(full ? t.common.storageFull : t.photos.notAPicture));
       }
     }
-    setBusy(false);
     return taken;
   };
-  return { take, busy, hint };
+  const job = useMutation({ ...copying, mutationFn: copyAll, networkMode: 'always', gcTime: 0 });
+  const take = async (picking: Promise<Picking>): Promise<T[]> => {
+    const picked = await picking;
+    setHint(picked.kind === 'picked' ? null : t.photos[picked.kind]);
+    return picked.kind === 'picked' ? job.mutateAsync(picked.pictures) : [];
+  };
+  return { take, busy: job.isPending, hint };
 }

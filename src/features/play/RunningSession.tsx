@@ -11,6 +11,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { GameCover } from '../games/GameCover';
+import { useCopyingPictures } from '../photos/useTakeIn';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { useJournal } from '../shell/useJournal';
@@ -55,6 +56,7 @@ function ResumeButton({ timer }: { timer: ActiveTimer }): ReactNode {
 
 export function RunningSession({ timer }: { timer: ActiveTimer }): ReactNode {
   const t = useT();
+  const copying = useCopyingPictures();
   const go = useGo();
   const run = useCommand();
   const { clock } = useJournal();
@@ -93,6 +95,7 @@ export function RunningSession({ timer }: { timer: ActiveTimer }): ReactNode {
           look="primary"
           icon="flag"
           label={t.play.finish}
+          disabled={copying}
           onPress={() => go.to('finish')}
         />
       </Stack>

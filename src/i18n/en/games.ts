@@ -35,7 +35,7 @@ export const games = {
   cover: 'Cover',
   chooseCover: 'Choose a picture',
   removeCover: 'Remove',
-  coverComing: 'The cover is downloaded after saving.',
+  coverComing: 'The cover is on its way. You can save without it.',
   details: 'Details',
   howItIsPlayed: 'How it is played',
   problems: {

@@ -36,7 +36,7 @@ export const games: Dictionary['games'] = {
   cover: 'Обложка',
   chooseCover: 'Выбрать',
   removeCover: 'Убрать',
-  coverComing: 'Обложка загрузится после сохранения.',
+  coverComing: 'Обложка загружается. Сохранить можно и без неё.',
   details: 'Подробности',
   howItIsPlayed: 'Как в неё играют',
   problems: {

@@ -1,8 +1,8 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { games } from '@/db/schema';
 import { withFound, type Facts } from '@/domain/games/gameForm';
-import type { Catalogue } from '@/platform/catalogue/Catalogue';
-import type { Journal } from '../journal';
+import type { Catalogue, CoverFile } from '@/platform/catalogue/Catalogue';
+import type { Journal, World } from '../journal';
 import { newPicturePath } from '../photos/pictureFiles';
 import { putGame, storedGameForm } from './saveGame';
 
@@ -19,6 +19,12 @@ export function fillInGame(
   });
 }
 
+export async function storeCover(world: World, { bytes, extension }: CoverFile): Promise<string> {
+  const path = newPicturePath(world, 'covers', `.${extension}`);
+  await world.files.write(path, bytes);
+  return path;
+}
+
 /** Downloads and keeps the cover that the catalogue named for a game, if that has not been done. */
 export async function keepCover(
   journal: Journal,
@@ -30,9 +36,7 @@ export async function keepCover(
     await journal.db.select({ source: games.coverSource }).from(games).where(waiting).get()
   )?.source;
   if (!source) return;
-  const { bytes, extension } = await download(source);
-  const coverPath = newPicturePath(journal, 'covers', `.${extension}`);
-  await journal.files.write(coverPath, bytes);
+  const coverPath = await storeCover(journal, await download(source));
   await journal.write(async ({ db }) => {
     await db
       .update(games)

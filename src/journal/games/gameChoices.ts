@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { games } from '@/db/schema';
 import type { Genre } from '@/domain/games/genres';
 import { fold } from '@/domain/text/fold';
@@ -39,12 +39,21 @@ export const recentFirst = desc(sql`coalesce(
     where game_id = games.id order by day desc, started_at desc limit 1),
   iif(games.import_id is null, games.created_at, 0))`);
 
+/** SQLite refuses a condition of a thousand parts, which a pasted page of text would make. */
+const MOST_WORDS = 12;
+
+/** Every word, in any order: "zelda wild" finds "The Legend of Zelda: Breath of the Wild". */
+export function titleHas(search: string): SQL | undefined {
+  const words = fold(search).split(' ', MOST_WORDS);
+  return and(...words.map((word) => sql`instr(${games.searchKey}, ${word})`));
+}
+
 export function gameChoices({ db }: Reader, search: string, page: Page): Promise<GameChoice[]> {
   const lastDay = sql<string | null>`(select max(day) from sessions where game_id = games.id)`;
   return db
     .select({ ...gameLabel, stopNote: games.stopNote, lastDay })
     .from(games)
-    .where(sql`instr(${games.searchKey}, ${fold(search)})`)
+    .where(titleHas(search))
     .orderBy(recentFirst, games.searchKey)
     .limit(page.limit)
     .offset(page.offset);

@@ -4,7 +4,7 @@ import type { GameKind, GameStatus } from '@/domain/games/game';
 import { fold } from '@/domain/text/fold';
 import { MINUTE } from '@/domain/time/clock';
 import type { Page, Reader } from '../journal';
-import { gameLabel, recentFirst, type Game, type GameLabel } from './gameChoices';
+import { gameLabel, recentFirst, titleHas, type Game, type GameLabel } from './gameChoices';
 
 export const librarySorts = ['recent', 'title', 'hours', 'rating', 'added'] as const;
 
@@ -44,7 +44,7 @@ export function listGames(
     .from(games)
     .where(
       and(
-        sql`instr(${games.searchKey}, ${fold(search)})`,
+        titleHas(search),
         status && eq(games.status, status),
         kind && eq(games.kind, kind),
         platform ? eq(games.platform, platform) : undefined,

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import {
   drafts,
   gameGenres,
@@ -12,6 +12,7 @@ import {
 import { removeDraft, repointDrafts } from '../drafts/drafts';
 import type { Journal, Reader, Tx } from '../journal';
 import { logKey } from '../sessions/newDraft';
+import { editKey } from '../sessions/sessionDrafts';
 import { clearTimer } from '../timer/storedTimer';
 import { findGame } from './gameChoices';
 import { gameDraftKey } from './saveGame';
@@ -41,6 +42,12 @@ async function removeGame(tx: Tx, gameId: string): Promise<void> {
 export function deleteGame(journal: Journal, gameId: string): Promise<void> {
   return journal.write(async (tx) => {
     if ((await gameContents(tx, gameId)).timerRunning) await clearTimer(tx);
+    // An unsaved edit of one of its sessions would keep that session's note and photos for ever.
+    const edits = tx.db
+      .select({ key: sql`${editKey('')} || ${sessions.id}` })
+      .from(sessions)
+      .where(eq(sessions.gameId, gameId));
+    await tx.db.delete(drafts).where(inArray(drafts.key, edits));
     await removeGame(tx, gameId);
   });
 }

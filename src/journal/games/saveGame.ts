@@ -4,6 +4,7 @@ import { defaultRules } from '@/domain/games/game';
 import {
   blankGameForm,
   gameFormProblems,
+  overStored,
   readPriorMinutes,
   readTags,
   readYear,
@@ -66,7 +67,8 @@ export async function openGameForm(
   if (!fresh) return null;
   const key = gameDraftKey(gameId);
   const typed = await readDraft<GameForm>(reader, key);
-  return { key, draft: typed ?? fresh, restored: typed !== null };
+  const draft = gameId === null ? (typed ?? fresh) : overStored(typed ?? fresh, fresh);
+  return { key, draft, restored: typed !== null };
 }
 
 async function setLabels(
@@ -130,7 +132,8 @@ export function saveGame(
   return journal.write(async (tx) => {
     const problems = gameFormProblems(form);
     if (problems.length > 0) return problems;
-    await putGame(tx, form);
+    const stored = await storedGameForm(tx, form.gameId);
+    await putGame(tx, stored ? overStored(form, stored) : form);
     await removeDraft(tx, draftKey);
     // A new kind or genre applies to the sessions that the game already has.
     if (draftKey !== gameDraftKey(null)) await bringArrivals(tx, null);

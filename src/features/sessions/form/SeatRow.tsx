@@ -45,7 +45,7 @@ export function SeatRow({
   const spelled =
     total !== null &&
     (result.mode === 'teams' || /\d\s*[+-]/.test(scoreText)) &&
-    `= ${t.format.score(total)}`;
+    `=\u00a0${t.format.score(total)}`;
   return (
     <Stack gap="none" testID="seat-row">
       <Inline gap="xs">

@@ -13,6 +13,7 @@ import { Notice } from '@/ui/states';
 import { useToast } from '@/ui/Toast';
 import { GameCover } from '../../games/GameCover';
 import { GamePicker } from '../../games/GamePicker';
+import { useCopyingPictures } from '../../photos/useTakeIn';
 import { useRewardMoment } from '../../rewards/RewardMoment';
 import { Screen } from '../../shell/Screen';
 import { useCommand } from '../../shell/useCommand';
@@ -37,6 +38,7 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
   const go = useGo();
   const run = useCommand();
   const toast = useToast();
+  const copying = useCopyingPictures();
   const celebrate = useRewardMoment();
   const [picking, setPicking] = useState(false);
   const [problem, setProblem] = useState<SaveProblem | null>(null);
@@ -71,7 +73,13 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
       footer={
         <>
           {problem && <Notice tone="problem" text={t.sessions.problems[problem]} />}
-          <Button look="primary" icon="check" label={t.common.save} onPress={save} />
+          <Button
+            look="primary"
+            icon="check"
+            label={t.common.save}
+            disabled={copying}
+            onPress={save}
+          />
         </>
       }
     >
