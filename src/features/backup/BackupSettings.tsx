@@ -3,7 +3,6 @@ import { dayIn } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
 import type { Archive } from '@/journal/backup/archive';
 import type { Watcher } from '@/journal/backup/refusal';
-import type { Journal } from '@/journal/journal';
 import { upkeep } from '@/journal/upkeep';
 import { saveToFolder, shareFile, type Outbound } from '@/platform/sharing';
 import { outgoing } from '@/platform/sharing/outgoing';
@@ -16,11 +15,6 @@ import { useCommand } from '../shell/useCommand';
 import { useJournal, useToday } from '../shell/useJournal';
 import { RestoreControls } from './RestoreControls';
 import { useLongWork } from './useLongWork';
-
-async function restoreSnapshot(journal: Journal, path: string): Promise<void> {
-  const { openArchive, restore } = await import('@/journal/backup');
-  await restore(journal, await openArchive(journal, await journal.files.source(path)));
-}
 
 export function BackupSettings(): ReactNode {
   const t = useT();
@@ -47,8 +41,9 @@ export function BackupSettings(): ReactNode {
     });
 
   const replace = async (archive: Archive, watcher: Watcher): Promise<void> => {
-    const undo = await (await import('@/journal/backup')).restore(journal, archive, watcher);
-    toast({ emblem: 'backup', text: t.backup.restored, undo: () => run(restoreSnapshot, undo) });
+    const { restore, undoRestore } = await import('@/journal/backup');
+    const undo = await restore(journal, archive, watcher);
+    toast({ emblem: 'backup', text: t.backup.restored, undo: () => run(undoRestore, undo) });
     await run(upkeep);
   };
 

@@ -21,6 +21,7 @@ import {
   restoreAnew,
   sweepUnused,
   takeDailySnapshot,
+  undoRestore,
 } from '.';
 import { backupIsDue } from './reminder';
 import { listSnapshots } from './snapshotList';
@@ -29,8 +30,6 @@ import { readZip } from './zip';
 const sourceOf = (bytes) => blobSource(new Blob([bytes]));
 const restoreBytes = async (journal, bytes, watcher?) =>
   restore(journal, await openArchive(journal, sourceOf(bytes)), watcher);
-const restorePath = async (journal, path) =>
-  restore(journal, await openArchive(journal, await journal.files.source(path)));
 const state = async (journal) => ({
   rows: await allRows(journal),
   pictures: await allPictures(journal),
@@ -191,10 +190,10 @@ test('a restore is undone from its snapshot, pictures included, also after a swe
   await discardTimer(journal);
   const before = await state(journal);
   const undo = await restoreBytes(journal, backup);
-  await discardTimer(journal);
+  expect((await allRows(journal)).timer).toHaveLength(1);
   journal.clock.pass(60);
   await sweepUnused(journal, journal.clock.now(), () => true);
-  await restorePath(journal, undo);
+  await undoRestore(journal, undo);
   expect(await state(journal)).toMatchObject(before);
 });
 
@@ -229,6 +228,33 @@ test('a backup fills a new database when the old one cannot be opened', async ()
     rows: { sessions: original.rows.sessions },
     pictures: original.pictures,
   });
+});
+
+test('pictures that only a damaged journal named outlive the recovery', async () => {
+  const damaged = await testJournal();
+  const { path } = await madeUpPhoto(damaged);
+  const driver = nodeDriver();
+  await restoreAnew(damaged, driver, await openArchive(damaged, sourceOf(backup)));
+  const recovered = await testJournal({ driver, files: damaged.files });
+  await sweepUnused(recovered, Infinity, () => true);
+  expect(await recovered.files.list('pictures')).toContain(path);
+});
+
+test('the journal from before a run of restores can be had back for a month', async () => {
+  const journal = await testJournal();
+  const undos = [];
+  for (let tries = 0; tries < 5; tries++) {
+    undos.push(await restoreBytes(journal, backup));
+    await discardTimer(journal);
+    journal.clock.pass(1);
+  }
+  const kept = [];
+  for (const days of [1, 30]) {
+    journal.clock.pass(days * 24 * 60);
+    await takeDailySnapshot(journal);
+    kept.push((await listSnapshots(journal)).some(({ path }) => path === undos[0]));
+  }
+  expect(kept).toEqual([true, false]);
 });
 
 test('an older format goes through the later migrations as it is restored', async () => {

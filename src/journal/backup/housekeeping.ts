@@ -3,6 +3,7 @@ import { dayIn, today } from '@/domain/time/days';
 import type { Journal } from '../journal';
 import { sweepPictures } from '../photos/pictureFiles';
 import { contentsOf } from './archive';
+import { picturesLeftBehind } from './leftBehind';
 import { listSnapshots } from './snapshotList';
 import { picturesInSnapshots, pruneSnapshots, takeSnapshot } from './snapshots';
 
@@ -24,5 +25,6 @@ export async function sweepUnused(
   launchedAt: number,
   untouched: () => boolean,
 ): Promise<void> {
-  await sweepPictures(journal, launchedAt, await picturesInSnapshots(journal), untouched);
+  const kept = [...(await picturesInSnapshots(journal)), ...(await picturesLeftBehind(journal))];
+  await sweepPictures(journal, launchedAt, kept, untouched);
 }

@@ -2,5 +2,5 @@
 export { contentsOf, openArchive } from './archive';
 export { exportBackup, recordBackup } from './exportBackup';
 export { sweepUnused, takeDailySnapshot } from './housekeeping';
-export { restore, restoreAnew } from './restore';
+export { restore, restoreAnew, undoRestore } from './restore';
 export { takeSnapshot } from './snapshots';

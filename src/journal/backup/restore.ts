@@ -2,7 +2,8 @@ import { load, UnfitDumpError, type Dump } from '@/db/dump';
 import type { SqlDriver } from '@/db/driver';
 import type { Journal, World } from '../journal';
 import { getTimer } from '../timer/storedTimer';
-import { contentsOf, type Archive } from './archive';
+import { contentsOf, openArchive, type Archive } from './archive';
+import { keepPicturesLeftBehind } from './leftBehind';
 import { bytesOf, partsOf } from './manifest';
 import { progressOver, Refusal, type Watcher } from './refusal';
 import { takeSnapshot } from './snapshots';
@@ -57,13 +58,7 @@ async function staged<T>(
   });
 }
 
-/** Replaces everything. Gives the path of a snapshot of what was there, which undoes it when restored. */
-export async function restore(
-  journal: Journal,
-  archive: Archive,
-  watcher: Watcher = {},
-): Promise<string> {
-  if (await getTimer(journal)) throw new Refusal('timerRunning');
+function replaceAll(journal: Journal, archive: Archive, watcher: Watcher): Promise<string> {
   // Stops a sweep, which would take the staged pictures for unused ones.
   journal.announceChange();
   return staged(journal, archive, watcher, (dump) =>
@@ -77,12 +72,28 @@ export async function restore(
   );
 }
 
+/** Replaces everything. Gives the path of a snapshot of what was there, for `undoRestore`. */
+export async function restore(
+  journal: Journal,
+  archive: Archive,
+  watcher: Watcher = {},
+): Promise<string> {
+  if (await getTimer(journal)) throw new Refusal('timerRunning');
+  return replaceAll(journal, archive, watcher);
+}
+
+/** A timer does not stand in its way: it came with the backup that is being taken back. */
+export async function undoRestore(journal: Journal, snapshot: string): Promise<void> {
+  await replaceAll(journal, await openArchive(journal, await journal.files.source(snapshot)), {});
+}
+
 /** Fills a new database, for when the journal's own cannot be opened. */
-export function restoreAnew(
+export async function restoreAnew(
   world: World,
   driver: SqlDriver,
   archive: Archive,
   watcher: Watcher = {},
 ): Promise<void> {
+  await keepPicturesLeftBehind(world);
   return staged(world, archive, watcher, (dump) => load(driver, dump));
 }

@@ -1,9 +1,12 @@
+import { DAY } from '@/domain/time/clock';
 import type { World } from '../journal';
 import { openArchive, writeArchive, type Contents } from './archive';
 import { Refusal } from './refusal';
 import { listSnapshots, SNAPSHOTS, type Occasion } from './snapshotList';
 
 const KEPT: Record<Occasion, number> = { daily: 7, update: 2, restore: 3 };
+/** Trying one backup after another must not push out the journal that was there before the first. */
+const UNDO_KEPT_MS = 30 * DAY;
 
 /** A backup without its pictures, which stay in the file store for as long as a snapshot names them. */
 export async function takeSnapshot(
@@ -28,7 +31,12 @@ export async function pruneSnapshots(world: World): Promise<void> {
     (a, b) => Number(a.takenAt > now) - Number(b.takenAt > now),
   );
   const kept = Object.entries(KEPT).flatMap(([occasion, count]) =>
-    all.filter((it) => it.occasion === occasion).slice(0, count),
+    all
+      .filter((it) => it.occasion === occasion)
+      .filter(
+        ({ takenAt }, place) =>
+          place < count || (occasion === 'restore' && now - takenAt < UNDO_KEPT_MS),
+      ),
   );
   for (const path of await world.files.list(SNAPSHOTS)) {
     if (!kept.some((it) => it.path === path)) await world.files.remove(path);
