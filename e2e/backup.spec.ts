@@ -23,7 +23,8 @@ test('acceptance check 10: backup round trip', async ({ page, profile, baseURL }
   await expect(page.getByText(/damaged or incomplete.*Nothing was changed/)).toBeVisible();
   await restoreBackup(page, STORED);
   await page.goto('/settings');
-  await page.getByRole('radio', { name: 'English' }).click();
+  // By keyboard, since the old timer's break prompt can lie over it.
+  await page.getByRole('radio', { name: 'English' }).press('Enter');
   const backup = await exported(page);
   const original = await contents(backup);
   expect(original.pictures).toHaveLength(2);

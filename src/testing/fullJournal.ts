@@ -1,6 +1,7 @@
 import { is } from 'drizzle-orm';
 import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import * as schema from '@/db/schema';
+import { blankGameForm } from '@/domain/games/gameForm';
 import type { StoredPicture } from '@/domain/photos/picture';
 import { keepDraft } from '@/journal/drafts/drafts';
 import type { Journal } from '@/journal/journal';
@@ -56,7 +57,7 @@ export async function fullJournal(world: TestWorld = {}, sessions = 60): Promise
   });
   await roll(journal, { count: 2, sides: 20, modifier: 0 });
   await changeSettings(journal, { language: 'ru' });
-  await keepDraft(journal, 'game:', { title: 'Half typed' });
+  await keepDraft(journal, 'game:', { ...blankGameForm(journal.newId()), title: 'Half typed' });
   await journal.write(async ({ db }) => {
     await db.insert(schema.gameTags).values({ gameId, tag: 'cosy' });
     await db
