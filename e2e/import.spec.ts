@@ -1,27 +1,28 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-
-async function choose(page: Page, name: string, content: string | Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-}
+import { chooseFile, downloadFrom, press } from './support/controls';
 
 test('import, see the statistics, export and undo', async ({ page }) => {
   await page.goto('/import');
-  await choose(page, 'plays.xlsx', 'PK\x03\x04');
+  await chooseFile(page, 'Choose a file', 'plays.xlsx', 'PK\x03\x04');
   await expect(page.getByRole('alert')).toContainText('Save the sheet as CSV');
 
-  await choose(page, 'BGStatsExport.json', readFileSync('src/testing/importSamples/bgstats.json'));
+  await chooseFile(
+    page,
+    'Choose a file',
+    'BGStatsExport.json',
+    readFileSync('src/testing/importSamples/bgstats.json'),
+  );
   await expect(page.getByRole('radio', { name: 'Owner' })).toBeChecked();
   await press(page, 'Import');
   await expect(page.getByTestId('import-summary')).toContainText('8Sessions');
 
-  await choose(page, 'ours.csv', 'Date,Game,Took,Players\n2/3/23,Go,40,"Ann, Kim"\nsoon,Go,5,');
+  await chooseFile(
+    page,
+    'Choose a file',
+    'ours.csv',
+    'Date,Game,Took,Players\n2/3/23,Go,40,"Ann, Kim"\nsoon,Go,5,',
+  );
   await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
   await page.getByRole('radio', { name: 'Month first' }).click();
   await page.getByRole('radio', { name: 'Kim' }).click();
@@ -37,9 +38,7 @@ test('import, see the statistics, export and undo', async ({ page }) => {
   await expect(page.getByTestId('total-time')).toHaveText('5 h');
 
   await page.goto('/import');
-  const download = page.waitForEvent('download');
-  await press(page, /^Sessions as CSV/);
-  expect(readFileSync(await (await download).path(), 'utf8')).toContain('Ёлки и зёрна');
+  expect(String(await downloadFrom(page, /^Sessions as CSV/))).toContain('Ёлки и зёрна');
   await press(page, 'Undo import: BGStatsExport.json');
   await press(page, 'Undo import');
   await expect(page.getByText('Import undone')).toBeVisible();

@@ -36,7 +36,7 @@ test('acceptance check 3: the timer, and then the finish form, outlive the brows
   await button(page, 'Finish').click();
   await field(page, 'Note').fill('Found the key');
   // Reads queue behind writes, so the note is stored once the picker has its games.
-  await button(page, 'Tower. Change the game').click();
+  await button(page, /^Tower.*Change the game/).click();
   await expect(page.getByRole('dialog').getByText('Tower')).toBeVisible();
 
   page = await profile.open('/play', { at: '2026-03-11T22:00:00Z' });
@@ -122,7 +122,7 @@ test('1 tap starts a recent game, 2 save it, and 8 log a game of 42 against 37',
   expect(taps).toBeLessThanOrEqual(8);
 
   await tab(page, 'Play').click();
-  await button(page, 'Start Harbor Lights').click();
+  await button(page, /^Harbor Lights.*Start$/).click();
   await expect(stopwatch(page)).toBeVisible();
   await passTime(page, { minutes: 40 });
   await button(page, 'Finish').click();

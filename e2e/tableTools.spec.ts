@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, passTime, setClock, test } from './support';
+import { press } from './support/controls';
 
 const EVENING = '2026-03-11T19:00:00Z';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 async function addBoardGame(page: Page) {
   await page.getByRole('textbox', { name: 'Find or add a game' }).fill('Harbor Lights');

@@ -51,8 +51,7 @@ export function StartPanel(): ReactNode {
               <GameChoiceRow
                 key={game.id}
                 game={game}
-                spoken={t.play.startGame(game.title)}
-                trail={<Icon name="play" colour="amber" />}
+                trail={<Icon name="play" colour="amber" label={t.play.start} />}
                 onPress={() => start({ gameId: game.id })}
               />
             ))}

@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { today } from '@/domain/time/days';
@@ -69,11 +70,21 @@ export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactN
   const card = useRef<ComponentRef<typeof View>>(null);
   const fit = Math.min(1, (useWindowDimensions().width - 2 * space.m) / CARD.width);
   const share = useOnce(async () => card.current && run(shareCard, kind, card.current));
+  // A card that is still being read would be captured blank.
+  const drawn = useIsFetching() === 0 && subjects !== undefined;
   const Template = cards[kind];
   return (
     <Screen
       title={words.title}
-      footer={<Button look="primary" icon="share" label={t.common.share} onPress={share} />}
+      footer={
+        <Button
+          look="primary"
+          icon="share"
+          label={t.common.share}
+          disabled={!drawn}
+          onPress={share}
+        />
+      }
     >
       <Chips bare label={words.template} role="radiogroup">
         {cardKinds.map((it) => (

@@ -3,12 +3,14 @@ import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n/useT';
+import { outOfReach } from '@/platform/page';
 import { IconButton } from '@/ui/Button';
 import { column, Inline } from '@/ui/layout';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { colours, sizes, space } from '@/ui/tokens';
 import { isTab } from './routes';
+import { useScreenFocus } from './screenFocus';
 import { useGo } from './useGo';
 
 export type Scroller = ComponentRef<typeof ScrollView>;
@@ -38,10 +40,11 @@ export function Screen({
   const go = useGo();
   const navigation = useNavigation();
   const atRoot = isTab(useRoute().name);
+  const focused = useScreenFocus();
   const { top } = useSafeAreaInsets();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
-    <View role="main" style={styles.screen}>
+    <View {...(!focused && outOfReach)} role="main" style={styles.screen}>
       <View style={[styles.beam, { paddingTop: top }]}>
         <Inline gap="none" style={[column, styles.header, atRoot && styles.rootHeader]}>
           {!atRoot && (

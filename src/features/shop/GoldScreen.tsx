@@ -37,6 +37,7 @@ export function GoldScreen(): ReactNode {
   return (
     <Screen layout="list" title={words.title}>
       <List
+        tabIndex={0}
         pages={usePages(goldHistory, null)}
         keyExtractor={(line) => line.key}
         header={

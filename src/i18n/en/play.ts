@@ -3,7 +3,6 @@ import { counted, format } from './format';
 export const play = {
   start: 'Start',
   startSession: 'Start session',
-  startGame: (title: string) => `Start ${title}`,
   logPast: 'Log past session',
   recent: 'One tap to play',
   latest: 'Latest sessions',

@@ -2,7 +2,7 @@ export const sessions = {
   titles: { finish: 'Finish session', log: 'Log past session', edit: 'Edit session' },
   session: 'Session',
   chooseGame: 'Choose a game',
-  changeGame: (title: string) => `${title}. Change the game`,
+  changeGame: 'Change the game',
   restored: 'This is what you left unsaved.',
   startOver: 'Start over',
   when: 'When',

@@ -4,7 +4,6 @@ import { counted, format } from './format';
 export const play: Dictionary['play'] = {
   start: 'Начать',
   startSession: 'Начать сессию',
-  startGame: (title) => `Начать: ${title}`,
   logPast: 'Записать прошлую сессию',
   recent: 'В одно касание',
   latest: 'Последние сессии',

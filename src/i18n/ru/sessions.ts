@@ -4,7 +4,7 @@ export const sessions: Dictionary['sessions'] = {
   titles: { finish: 'Итоги сессии', log: 'Прошлая сессия', edit: 'Правка сессии' },
   session: 'Сессия',
   chooseGame: 'Выбрать игру',
-  changeGame: (title) => `${title}. Сменить игру`,
+  changeGame: 'Сменить игру',
   restored: 'Это несохранённый черновик.',
   startOver: 'Начать заново',
   when: 'Когда',

@@ -29,6 +29,17 @@ describe.each([
     await expect(files.read('pictures/a.jpg')).rejects.toThrow();
   });
 
+  test('writes and reads a piece at a time, leaving nothing of a longer file before it', async () => {
+    const files = open();
+    await files.write('out/a.zip', new Uint8Array(9));
+    const sink = await files.sink('out/a.zip');
+    await sink.write(Uint8Array.of(1, 2));
+    await sink.write(Uint8Array.of(3, 4, 5));
+    await sink.close();
+    const source = await files.source('out/a.zip');
+    expect([source.size, ...(await source.read(1, 3))]).toEqual([5, 2, 3, 4]);
+  });
+
   test.each(['../a.jpg', '/a.jpg', 'a/../../b', 'a\\b', '%2e%2e/a'])(
     'refuses "%s"',
     async (path) => {

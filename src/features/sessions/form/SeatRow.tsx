@@ -52,7 +52,6 @@ export function SeatRow({
         <Stack fill>
           <Row
             title={who.name}
-            spoken={who.name}
             detail={[seatDetail(seat, t), spelled].filter(Boolean).join(' ')}
             lead={<Avatar {...who} />}
             trail={null}

@@ -88,9 +88,8 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
         <Row
           title={game.title}
           detail={t.common.kinds[game.kind]}
-          spoken={t.sessions.changeGame(game.title)}
           lead={<GameCover game={game} size={48} />}
-          trail={<Icon name="swap" colour="amber" scale={1.5} />}
+          trail={<Icon name="swap" colour="amber" scale={1.5} label={t.sessions.changeGame} />}
           onPress={() => setPicking(true)}
         />
       )}

@@ -43,7 +43,7 @@ export function SessionCard({ subject, showNote, hideNames }: CardProps): ReactN
         <Inked variant="title" ink="k" align="center" numberOfLines={ranked.length > 2 ? 1 : 2}>
           {game.title}
         </Inked>
-        <Inked variant="button" ink="b" align="center">
+        <Inked variant="button" ink="a" align="center">
           {[t.format.day(session.day), session.activeMs && t.format.duration(session.activeMs)]
             .filter(Boolean)
             .join(' · ')}

@@ -1,0 +1,44 @@
+import { PNG } from 'pngjs';
+import { expect, setClock, test } from './support';
+import { downloadFrom, press, visit } from './support/controls';
+
+const minutesIn = (text: string) =>
+  Number(text.replace(/,/g, '').match(/(\d+) h/)?.[1] ?? 0) * 60 +
+  Number(text.match(/(\d+) min/)?.[1] ?? 0);
+
+test('periods nest, a calendar day opens its sessions, and a card is a picture 1080 wide', async ({
+  page,
+}) => {
+  await setClock(page, '2026-05-25T12:00:00Z');
+  await page.goto('/more');
+  await press(page, /See a sample journal/);
+  await expect(page.getByText('Sample journal. Nothing is kept.')).toBeVisible({ timeout: 60_000 });
+  await visit(page, '/stats');
+
+  let shorter = 0;
+  for (const name of ['Week', 'Month', 'Season', 'Year', 'All time']) {
+    await page.getByRole('radio', { name, exact: true }).click();
+    const total = async () => minutesIn(await page.getByTestId('total-time').innerText());
+    await expect.poll(total).toBeGreaterThan(shorter);
+    shorter = await total();
+  }
+
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await expect
+    .poll(async () => minutesIn(await page.getByTestId('total-time').innerText()))
+    .toBeLessThan(shorter);
+  await press(page, /Calendar/);
+  const day = page.getByTestId('chart-line').first();
+  const sessions = Number((await day.innerText()).match(/(\d+) session/)![1]);
+  await day.click();
+  await expect(page).toHaveURL(/journal\?.*from=(2026-05-\d\d).*to=\1/);
+  await expect(page.getByTestId('session-row')).toHaveCount(sessions);
+
+  await visit(page, '/share');
+  await expect(page.getByTestId('card-template')).toHaveCount(9);
+  await page.getByRole('radio', { name: 'Year', exact: true }).click();
+  const card = PNG.sync.read(await downloadFrom(page, 'Share'));
+  expect(card.width).toBe(1080);
+  // A blank picture would have a colour or two.
+  expect(new Set(new Uint32Array(Uint8Array.from(card.data).buffer)).size).toBeGreaterThan(20);
+});
