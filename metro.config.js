@@ -7,6 +7,10 @@ config.resolver.sourceExts.push('sql');
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList.push(/^(\.cache|\.tools|dist|test-results)[\\/]/);
 config.transformer.babelTransformerPath = require.resolve('./scripts/loaders/metro');
+// A module is then run when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 const installedFile = (file) => ({
   type: 'sourceFile',

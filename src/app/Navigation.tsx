@@ -3,6 +3,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { stackOf, tabs, type Tab } from '@/features/shell/routes';
 import { useT } from '@/i18n/useT';
 import { colours, sizes } from '@/ui/tokens';
@@ -14,6 +15,9 @@ import { TabBar } from './TabBar';
 
 /** By then the tavern has been drawn. */
 const PRELOAD_AFTER_MS = 400;
+
+// Without it a browser keeps hidden tabs laid out, and within the keyboard's reach.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

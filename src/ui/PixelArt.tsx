@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { colourOf, gridSize, trace, type Grid, type Inks } from '@/art/pixels';
+import { Shapes } from './shapes';
 
 export interface PixelArtProps {
   grid: Grid;
@@ -18,19 +18,13 @@ export const PixelArt = memo(function PixelArt({
   inks,
   label,
 }: PixelArtProps): ReactNode {
-  const { width, height } = gridSize(grid);
-  const cell = PixelRatio.roundToNearestPixel(scale);
+  const paths = trace(grid).map(({ ink, d }) => ({ colour: colourOf(ink, inks), d }));
   return (
-    <Svg
-      width={width * cell}
-      height={height * cell}
-      viewBox={`0 0 ${width} ${height}`}
-      style={{ flexShrink: 0 }}
-      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
-    >
-      {trace(grid).map(({ ink, d }) => (
-        <Path key={ink} d={d} fill={colourOf(ink, inks)} />
-      ))}
-    </Svg>
+    <Shapes
+      paths={paths}
+      {...gridSize(grid)}
+      pixel={PixelRatio.roundToNearestPixel(scale)}
+      label={label}
+    />
   );
 });

@@ -1,12 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+const listeners = new Set<() => void>();
+let reduced = false;
+let watching = false;
+
+function set(value: boolean): void {
+  reduced = value;
+  listeners.forEach((listener) => listener());
+}
+
+/** The system is asked once, however many sprites want to know. */
+function subscribe(listener: () => void): () => void {
+  if (!watching) {
+    watching = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then(set);
+    AccessibilityInfo.addEventListener('reduceMotionChanged', set);
+  }
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 export function useReducedMotion(): boolean {
-  const [reduced, setReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => subscription.remove();
-  }, []);
-  return reduced;
+  return useSyncExternalStore(subscribe, () => reduced);
 }

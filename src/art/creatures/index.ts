@@ -14,18 +14,25 @@ export interface CreatureFrames {
 }
 
 // Paths are traced once per Grid object, so the same objects must come back.
-const builtFrames = new Map<string, CreatureFrames>();
+const builtFrames = new Map<string, Grid>();
 const builtSilhouettes = new Map<SpeciesId, Grid>();
 
-export function creatureFrames(species: SpeciesId, stage: Stage): CreatureFrames {
-  const key = `${species} ${stage}`;
+/** One idle frame, or the blink. Each is built when it is first shown. */
+export function creatureFrame(species: SpeciesId, stage: Stage, frame: number | 'blink'): Grid {
+  const key = `${species} ${stage} ${frame}`;
   const art = speciesArt[species];
-  const frames = builtFrames.get(key) ?? {
-    idle: IDLE_FRAMES.map((frame) => idlePose(art, stage, frame)),
-    blink: blinkPose(art, stage),
+  const grid =
+    builtFrames.get(key) ??
+    (frame === 'blink' ? blinkPose(art, stage) : idlePose(art, stage, frame));
+  builtFrames.set(key, grid);
+  return grid;
+}
+
+export function creatureFrames(species: SpeciesId, stage: Stage): CreatureFrames {
+  return {
+    idle: IDLE_FRAMES.map((frame) => creatureFrame(species, stage, frame)),
+    blink: creatureFrame(species, stage, 'blink'),
   };
-  builtFrames.set(key, frames);
-  return frames;
 }
 
 /** The pixel where the bottom centre of a hat sits. For the blink, ask for frame 0. */

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
-import { creatureFrames, headTop, silhouette, SPRITE_SIZE } from '@/art/creatures';
+import { creatureFrame, headTop, silhouette, SPRITE_SIZE } from '@/art/creatures';
 import { gridSize, type Grid } from '@/art/pixels';
 import type { Stage } from '@/domain/creatures/growth';
 import { speciesIds, type SpeciesId } from '@/domain/creatures/speciesIds';
@@ -42,14 +42,21 @@ export const CreatureSprite = memo(function CreatureSprite({
 }: CreatureSpriteProps): ReactNode {
   const frame = useIdleFrame(still ? null : (beat) => idleFrame(species, beat));
   const cell = PixelRatio.roundToNearestPixel(scale);
-  const { idle, blink } = creatureFrames(species, stage);
   const head = headTop(species, stage, frame % IDLE_FRAMES);
   return (
     <View
       style={{ width: SPRITE_SIZE * cell, height: SPRITE_SIZE * cell }}
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
     >
-      <Flipbook shown={frame} page={(at) => <PixelArt grid={idle[at] ?? blink} scale={cell} />} />
+      <Flipbook
+        shown={frame}
+        page={(at) => (
+          <PixelArt
+            grid={creatureFrame(species, stage, at === BLINK ? 'blink' : at)}
+            scale={cell}
+          />
+        )}
+      />
       {hat && (
         <View
           style={{

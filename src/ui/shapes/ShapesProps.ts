@@ -1,0 +1,33 @@
+export interface ShapesProps {
+  paths: readonly { colour: string; d: string }[];
+  /** In the drawing's own pixels. */
+  width: number;
+  height: number;
+  /** Points to a pixel. */
+  pixel: number;
+  /** Without one it is decoration, and screen readers skip it. */
+  label?: string;
+}
+
+interface SvgProps {
+  width: number;
+  height: number;
+  viewBox: string;
+  style: { flexShrink: 0 };
+  role?: 'img';
+  'aria-label'?: string;
+  'aria-hidden'?: true;
+}
+
+export function svgProps({ width, height, pixel, label }: ShapesProps): SvgProps {
+  const spoken = label
+    ? ({ role: 'img', 'aria-label': label } as const)
+    : ({ 'aria-hidden': true } as const);
+  return {
+    width: width * pixel,
+    height: height * pixel,
+    viewBox: `0 0 ${width} ${height}`,
+    style: { flexShrink: 0 },
+    ...spoken,
+  };
+}
