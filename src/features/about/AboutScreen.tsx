@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { STARTER } from '@/domain/creatures/speciesIds';
 import { useT } from '@/i18n/useT';
@@ -7,9 +7,11 @@ import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { CreatureSprite } from '../creatures/CreatureSprite';
 import { Screen } from '../shell/Screen';
+import fontLicence from './fontLicence.json';
 
 const credits = [
   { use: 'wikidata', name: 'Wikidata, CC0', link: 'https://www.wikidata.org' },
@@ -17,11 +19,11 @@ const credits = [
   { use: 'geonames', name: 'GeoNames, CC BY 4.0', link: 'https://www.geonames.org' },
   { use: 'dwd', name: 'Deutscher Wetterdienst, CC BY 4.0', link: 'https://www.dwd.de' },
   { use: 'openMeteo', name: 'Open-Meteo, CC BY 4.0', link: 'https://open-meteo.com' },
-  { use: 'fonts', name: 'Press Start 2P, Tiny5, SIL OFL 1.1', link: 'https://openfontlicense.org' },
 ] as const;
 
 export function AboutScreen(): ReactNode {
   const t = useT();
+  const [reading, setReading] = useState(false);
   return (
     <Screen title={t.shell.more.about}>
       <Stack align="center">
@@ -46,8 +48,18 @@ export function AboutScreen(): ReactNode {
               onPress={() => Linking.openURL(link)}
             />
           ))}
+          <Row
+            title="Press Start 2P, Tiny5, SIL OFL 1.1"
+            detail={t.about.uses.fonts}
+            onPress={() => setReading(true)}
+          />
         </Stack>
       </Section>
+      {reading && (
+        <Sheet title={t.about.uses.fonts} onClose={() => setReading(false)}>
+          <Text variant="small">{fontLicence.join('\n\n')}</Text>
+        </Sheet>
+      )}
     </Screen>
   );
 }

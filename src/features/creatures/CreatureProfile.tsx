@@ -11,10 +11,9 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useToday } from '../shell/useJournal';
 import { useRead } from '../shell/useRead';
-import { CreatureSprite } from './CreatureSprite';
 import { CreatureStats } from './CreatureStats';
 import { FireSeatPanel } from './FireSeatPanel';
-import { Plinth } from './Plinth';
+import { Fireside } from './Fireside';
 
 function Fact({ name, value }: { name: string; value: string }): ReactNode {
   return (
@@ -46,9 +45,7 @@ export function CreatureProfile({
   return (
     <Stack gap="l">
       <Stack>
-        <Plinth tall>
-          <CreatureSprite species={speciesId} stage={stage} scale={4} hat={hat} label={name} />
-        </Plinth>
+        <Fireside species={speciesId} stage={stage} hat={hat} label={name} />
         <Inline justify="space-between" wrap>
           <Text variant="heading" colour="amberLight">
             {words.level(level)}

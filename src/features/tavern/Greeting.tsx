@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { STARTER } from '@/domain/creatures/speciesIds';
 import { useT } from '@/i18n/useT';
 import { greet } from '@/journal/creatures/news';
@@ -13,12 +13,16 @@ import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { newcomers } from './whereabouts';
 
+/** On a shorter screen the card says less, or it would cover the creature that it is about. */
+const ROOMY_HEIGHT = 680;
+
 /** A newcomer at the door or, until one comes, the starter's welcome. It blocks nothing. */
 export function Greeting({ residents }: { residents: readonly Resident[] }): ReactNode {
   const t = useT();
   const run = useCommand();
   const go = useGo();
   const sample = useSample();
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const waiting = residents.filter((it) => !it.greeted).map((it) => it.speciesId);
   const [first, ...others] = newcomers(residents);
   if (waiting.length === 0) return null;
@@ -37,21 +41,22 @@ export function Greeting({ residents }: { residents: readonly Resident[] }): Rea
           onPress={() => run(greet, waiting)}
         />
       </Inline>
-      <Text variant="small">{first ? story : welcome.text(name)}</Text>
-      {first ? (
+      {(roomy || !first) && <Text variant="small">{first ? story : welcome.text(name)}</Text>}
+      {first && (
         <Button
           look="primary"
           label={arrival.letIn(others.length)}
           onPress={() => run(greet, [STARTER, first.speciesId])}
         />
-      ) : (
+      )}
+      {!first && roomy && (
         <Button
           look="primary"
           label={welcome.begin}
           onPress={() => run(greet, waiting).then(() => go.to('play'))}
         />
       )}
-      {!first && (
+      {!first && roomy && (
         <Button look="quiet" label={t.backup.sample.open} onPress={() => sample.show(true)} />
       )}
     </Panel>

@@ -1,7 +1,7 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { Box, Drawing } from '@/art/room/canvas';
+import { Shapes } from '@/ui/shapes';
 
 /** Puts a view over a part of the room. `pixel` is the points to one of the room's pixels. */
 export function placed({ x, y, width, height }: Box, pixel: number): ViewStyle {
@@ -19,24 +19,10 @@ export interface PaintedProps {
   width: number;
   height: number;
   pixel: number;
+  /** Rows of the drawing to leave out above. */
+  top?: number;
 }
 
-export const Painted = memo(function Painted({
-  drawing,
-  width,
-  height,
-  pixel,
-}: PaintedProps): ReactNode {
-  return (
-    <Svg
-      aria-hidden
-      width={width * pixel}
-      height={height * pixel}
-      viewBox={`0 0 ${width} ${height}`}
-    >
-      {drawing.map(({ colour, d }, index) => (
-        <Path key={index} d={d} fill={colour} />
-      ))}
-    </Svg>
-  );
-});
+export function Painted({ drawing, ...size }: PaintedProps): ReactNode {
+  return <Shapes paths={drawing} {...size} />;
+}

@@ -19,6 +19,8 @@ async function unlessMissing<T>(attempt: Promise<T>): Promise<T | null> {
 /** The files under `folder` in the browser's private file system. */
 export function openFileStore(folder: string): FileStore {
   const addresses = new Map<string, string>();
+  // Each step down the folders is a trip to the browser's own process, and folders are never removed.
+  const directories = new Map<string, FileSystemDirectoryHandle>();
 
   async function locate(
     path: string,
@@ -26,7 +28,11 @@ export function openFileStore(folder: string): FileStore {
   ): Promise<{ directory: FileSystemDirectoryHandle; name: string }> {
     const parts = pathParts(path);
     const name = parts.pop() as string;
-    return { directory: await openFolder([...pathParts(folder), ...parts], create), name };
+    const key = parts.join('/');
+    const directory =
+      directories.get(key) ?? (await openFolder([...pathParts(folder), ...parts], create));
+    directories.set(key, directory);
+    return { directory, name };
   }
 
   async function fileAt(path: string): Promise<File> {
