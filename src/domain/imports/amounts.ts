@@ -37,7 +37,9 @@ function spelledOut(text: string): number | null {
 export function readLength(text: string, unit: LengthUnit): number | null {
   if (text === '' || text.length > LONGEST_AMOUNT) return null;
   const plain = text.toLowerCase().replace(/^[~≈]/, '').replace(/\s+/g, ' ').trim();
-  const bare = readNumber(plain);
+  // Nobody counts thousandths of a second of play, so these points group thousands.
+  const grouped = unit === 'seconds' && /^[1-9]\d{0,2}(\.\d{3})+$/.test(plain);
+  const bare = readNumber(grouped ? plain.replace(/\./g, '') : plain);
   if (bare !== null) return bare < 0 ? null : Math.round(bare * lengthUnits[unit]);
   // A spreadsheet takes 0:45 for a time of day, and may save it as 12:45:00 AM.
   const clock = plain.match(/^(\d{1,6}):([0-5]\d)(?::([0-5]\d))?( am)?$/);

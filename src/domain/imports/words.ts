@@ -84,3 +84,6 @@ const genreWords: Record<Genre, RegExp> = {
 export function genresIn(text: string): Genre[] {
   return meanings(genreWords, text);
 }
+
+/** The name of a row that sums up the others. */
+export const TOTALS = /^((grand )?totals?|sum|итого|всего):?$/i;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { dayIn } from '@/domain/time/days';
+import { dayIn, timeOfDayAt } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
 import type { Archive } from '@/journal/backup/archive';
 import type { Watcher } from '@/journal/backup/refusal';
@@ -28,7 +28,10 @@ export function BackupSettings(): ReactNode {
   const exportTo = (handOver: (file: Outbound) => Promise<boolean | void>): Promise<void> =>
     begin(t.backup.exporting, async (watcher) => {
       const { exportBackup, recordBackup } = await import('@/journal/backup');
-      const name = `game-session-diary-${today}.zip`;
+      // With the time, so that a second backup in a day never meets the first in a folder.
+      const now = journal.clock.now();
+      const time = t.format.time(timeOfDayAt(now, journal.clock.zone().offset(now)));
+      const name = `game-session-diary-${today}-${time.replace(':', '')}.zip`;
       const { store, path } = await outgoing(name);
       const missing = await exportBackup(journal, path, watcher);
       if (

@@ -6,7 +6,7 @@ import { ratingOf, readLength, readNumber, yearOf } from '../amounts';
 import { library, madeId, type OutsideGame, type Reading, type Source } from '../reading';
 import type { Grid } from '../sheet/grid';
 import { oneEach, reporter, type Reporter } from '../sheet/sheetGames';
-import { genresIn, meaning, statusWords } from '../words';
+import { genresIn, meaning, statusWords, TOTALS } from '../words';
 
 /** The first filled cell under any of these headings. Case and spaces are ignored. */
 type Cell = (...headings: string[]) => string;
@@ -161,8 +161,9 @@ export function readLibrary({ headings, rows, flaws: gridFlaws }: Grid): Reading
         .map((at) => cells[at])
         .find(Boolean) ?? '';
     const game = format.game(cell, reporter(flaws, row));
-    if (!game.title) flaws.push({ row, flaw: 'noGame', text: cells.filter(Boolean).join(', ') });
-    return game.title ? { ...game, id: game.id || madeId(fold(game.title)) } : [];
+    const titled = game.title !== '' && !(row === rows.at(-1)?.number && TOTALS.test(game.title));
+    if (!titled) flaws.push({ row, flaw: 'noGame', text: cells.filter(Boolean).join(', ') });
+    return titled ? { ...game, id: game.id || madeId(fold(game.title)) } : [];
   });
   return library(format.source, oneEach(games), flaws);
 }

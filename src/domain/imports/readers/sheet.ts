@@ -24,9 +24,7 @@ import {
   type Reporter,
 } from '../sheet/sheetGames';
 import { sheetTable } from '../sheet/sheetSeats';
-import { meaning, modeWords, outcomeWords, scoringWords } from '../words';
-
-const TOTALS = /^((grand )?totals?|sum|итого|всего):?$/i;
+import { meaning, modeWords, outcomeWords, scoringWords, TOTALS } from '../words';
 
 function between(start: TimeOfDay | null, end: TimeOfDay | null): number | null {
   if (!start || !end) return null;

@@ -82,7 +82,8 @@ export function readGrid(text: string): Grid {
   const repeated = headings.join();
   for (let index = (at ?? -1) + 1; index < data.length; index++) {
     const cells = data[index]!.map(cellOf);
-    if (filled(cells) === 0 || cells.join() === repeated) continue;
+    // A table copied from a chat ends in a code fence.
+    if (filled(cells) === 0 || cells.join() === repeated || /^```,*$/.test(cells.join())) continue;
     // An unquoted delimiter has pushed the cells out of their columns.
     if (filled(cells.slice(headings.length)) > 0) {
       grid.flaws.push({ row: index + 1, flaw: 'extraCells', text: cells.join(delimiter) });
