@@ -100,3 +100,15 @@ test('with photos denied and notifications broken, the pet still speaks and the 
   await find('button', 'Start');
   expect(await journal.db.$count(sessions)).toBe(1);
 });
+
+test('a screen that breaks says why, and shows the way back', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const journal = await testJournal();
+  await journal.database.alone((driver) => driver.exec('drop table rolls'));
+  await renderApp(journal, 'play/dice');
+  await findText('This screen broke');
+  await findText('no such table: rolls');
+  await press('Back to the tavern');
+  expect(await find('tab', 'Tavern')).toBeSelected();
+  logged.mockRestore();
+});
