@@ -1,6 +1,6 @@
 import {
+  configure,
   Reader,
-  Uint8ArrayReader,
   ZipReader,
   ZipWriter,
   type FileEntry,
@@ -8,8 +8,11 @@ import {
 import type { ByteSink, ByteSource } from '@/platform/files/FileStore';
 import { Refusal } from './refusal';
 
-/** Phones have neither workers nor compression streams, so every platform goes without. */
-const plain = { useWebWorkers: false, useCompressionStream: false };
+configure({
+  // Phones have neither workers nor compression streams, so every platform goes without.
+  useWebWorkers: false,
+  useCompressionStream: false,
+});
 
 export interface ZipOut {
   add(path: string, bytes: Uint8Array): Promise<void>;
@@ -19,12 +22,18 @@ export interface ZipOut {
 /** Nothing is compressed: pictures are already, and phones would do the rest slowly. */
 export function writeZip(write: ByteSink['write'], at: number): ZipOut {
   const zip = new ZipWriter(new WritableStream<Uint8Array>({ write }), {
-    ...plain,
     level: 0,
     lastModDate: new Date(at),
   });
   return {
-    add: async (path, bytes) => void (await zip.add(path, new Uint8ArrayReader(bytes))),
+    add: async (path, bytes) =>
+      void (await zip.add(
+        path,
+        new SourceReader({
+          size: bytes.length,
+          read: async (at, length) => bytes.subarray(at, at + length),
+        }),
+      )),
     close: async () => void (await zip.close()),
   };
 }
@@ -74,7 +83,7 @@ export async function readZip(source: ByteSource): Promise<Map<string, ZipFile>>
   }
   const [first, second] = await reader.readUint8Array(0, 2);
   if (first !== 0x50 || second !== 0x4b) throw new Refusal('notBackup');
-  const entries = await new ZipReader(reader, { ...plain, filenameValidation: 'tolerant' })
+  const entries = await new ZipReader(reader, { filenameValidation: 'tolerant' })
     .getEntries()
     .catch(() => refuse(new Refusal('damaged')));
   return new Map(
