@@ -3,7 +3,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { stackOf, tabs, type Tab } from '@/features/shell/routes';
 import { useT } from '@/i18n/useT';
 import { colours, sizes } from '@/ui/tokens';
@@ -17,7 +17,7 @@ import { TabBar } from './TabBar';
 const PRELOAD_AFTER_MS = 400;
 
 // Without it a browser keeps hidden tabs laid out, and within the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

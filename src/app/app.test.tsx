@@ -107,7 +107,7 @@ test('a screen that breaks says why, and shows the way back', async () => {
   await journal.database.alone((driver) => driver.exec('drop table rolls'));
   await renderApp(journal, 'play/dice');
   await findText('This screen broke');
-  await findText('no such table: rolls');
+  await findText(/no such table: rolls/);
   await press('Back to the tavern');
   expect(await find('tab', 'Tavern')).toBeSelected();
   logged.mockRestore();
