@@ -12,8 +12,13 @@ export type Scoring = (typeof scorings)[number];
 export const modes = ['solo', 'competitive', 'teams', 'coop'] as const;
 export type Mode = (typeof modes)[number];
 
+export interface Rules {
+  mode: Mode;
+  scoring: Scoring;
+}
+
 /** How a game of this kind is played until its first session says otherwise. */
-export function defaultRules(kind: GameKind): { mode: Mode; scoring: Scoring } {
+export function defaultRules(kind: GameKind): Rules {
   if (kind === 'board' || kind === 'card') return { mode: 'competitive', scoring: 'high' };
   return { mode: kind === 'ttrpg' ? 'coop' : 'solo', scoring: 'none' };
 }

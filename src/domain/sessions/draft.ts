@@ -1,4 +1,4 @@
-import type { Mode, Scoring } from '../games/game';
+import type { Mode, Rules, Scoring } from '../games/game';
 import type { StoredPicture } from '../photos/picture';
 import { ME } from '../players/player';
 import { textOrNull } from '../text/fold';
@@ -36,6 +36,8 @@ export interface SessionDraft extends DraftTable {
   sessionId: string;
   source: SessionSource;
   gameId: string | null;
+  /** The rules that the form came with. Only what differs from them was chosen for this game. */
+  offeredRules?: Rules;
   timing: Timing;
   /** What the timer measured or the journal holds. Null for a session that is typed in. */
   knownTiming: Timing | null;

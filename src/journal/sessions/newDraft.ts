@@ -66,7 +66,8 @@ export async function usualPlay(
   const length = Math.round((last?.activeMs ?? HOUR) / MINUTE) * MINUTE;
   return {
     table: {
-      mode: tableOf && last ? last.mode : rules.mode,
+      // A solo game has no rule for company, so its last table says how that was played.
+      mode: last && (tableOf || rules.mode === 'solo') ? last.mode : rules.mode,
       scoring: rules.scoring,
       seats: seated.length > 0 ? seated : [blankSeat(ME)],
       winnersByHand: false,
@@ -92,6 +93,7 @@ export async function newDraft(
     sessionId: reader.newId(),
     source: 'manual',
     gameId,
+    offeredRules: { mode: table.mode, scoring: table.scoring },
     timing: timingFrom(thisMinute - activeMs, activeMs, reader.clock.zone()),
     knownTiming: null,
     keepsEnd: true,

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { games } from '@/db/schema';
 import { hasInvalidScore, tableResult, type SessionDraft } from '@/domain/sessions/draft';
+import { chosenRules } from '@/domain/sessions/gameRules';
 import { sessionSearchKey } from '@/domain/sessions/searchKey';
 import {
   endOf,
@@ -74,7 +75,7 @@ function toStored(
   return { session, seats, moments, photos: draft.photos };
 }
 
-/** The game learns how it is usually played, and takes what the form said about it. */
+/** The game learns the rules that were chosen for it, and takes what the form said about it. */
 async function updateGame(
   tx: Tx,
   game: Game,
@@ -82,9 +83,10 @@ async function updateGame(
   session: Session,
 ): Promise<void> {
   const { stopNote, finished, rating } = draft.gameChanges;
+  const { mode, scoring } = chosenRules(draft);
   const changes: Partial<Game> = {
-    ...(draft.purpose !== 'edit' && { scoring: session.scoring }),
-    ...(draft.purpose !== 'edit' && session.mode !== 'solo' && { usualMode: session.mode }),
+    ...(scoring && { scoring }),
+    ...(mode && { usualMode: mode }),
     ...(stopNote !== undefined && { stopNote: textOrNull(stopNote) }),
     ...(rating !== undefined && { rating }),
     ...(finished && { status: 'finished', finishedOn: session.day }),

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { SessionDraft } from '@/domain/sessions/draft';
+import { withGame } from '@/domain/sessions/gameRules';
 import { useT } from '@/i18n/useT';
 import { findGame } from '@/journal/games/gameChoices';
 import { restoreSession } from '@/journal/sessions/deleteSession';
@@ -49,9 +50,8 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
   const game = useRead(findGame, draft.gameId ?? '');
 
   const pickGame = async (gameId: string): Promise<void> => {
-    // Only a form that had no game takes on its usual table. Otherwise what was typed stays.
-    const usual = draft.gameId === null ? (await run(usualPlay, gameId))?.value : null;
-    change({ gameId, gameChanges: {}, ...(usual && { ...usual.table, location: usual.location }) });
+    const usual = await run(usualPlay, gameId);
+    if (usual) change((typed) => withGame(typed, gameId, usual.value));
   };
 
   const save = useOnce(async () => {
