@@ -1,4 +1,6 @@
+import type { Mode } from '../games/game';
 import { blankSeat, type DraftSeat, type SessionDraft } from '../sessions/draft';
+import { withOfferedRules } from '../sessions/gameRules';
 import { proposeWinners } from '../sessions/result';
 import { parseScore, sumScores } from '../sessions/score';
 import type { Table } from './table';
@@ -55,6 +57,10 @@ export function withCell(table: Table, cell: Cell, text: string, now: number): T
   return { ...table, seats, startedAt: hasScores(table) ? table.startedAt : now };
 }
 
+export function withScoring(table: Table, scoring: Table['scoring']): Table {
+  return { ...table, scoring, scoringChosen: true };
+}
+
 export function withRound(table: Table): Table {
   return table.rounds.length < MOST_ROUNDS ? { ...table, rounds: [...table.rounds, ''] } : table;
 }
@@ -80,6 +86,7 @@ export function wiped(table: Table): Table {
     ...table,
     seats: table.seats.map((seat) => ({ ...seat, cells: [] })),
     rounds: named.length > 0 ? named : [''],
+    scoringChosen: false,
     startedAt: null,
     handedTo: null,
   };
@@ -88,6 +95,20 @@ export function wiped(table: Table): Table {
 /** Along the round and then down. After the last cell it is the start of a round yet to be added. */
 export function cellAfter({ seats }: Table, { round, seat }: Cell): Cell {
   return seat + 1 < seats.length ? { round, seat: seat + 1 } : { round: round + 1, seat: 0 };
+}
+
+/** Columns compete, unless the game is co-op or every one of them already has a team. */
+function sheetMode({ mode, seats }: SessionDraft): Mode {
+  const inTeams = mode === 'teams' && seats.every((seat) => seat.team !== null);
+  return inTeams || mode === 'coop' ? mode : 'competitive';
+}
+
+/** The game's own rules stand wherever they can hold the sheet's scores. */
+function withSheetRules(draft: SessionDraft, { scoring, scoringChosen }: Table): SessionDraft {
+  const mode = sheetMode(draft);
+  const ruled = mode === draft.mode ? draft : withOfferedRules(draft, { mode });
+  if (scoringChosen) return { ...ruled, scoring };
+  return draft.scoring === 'none' ? withOfferedRules(ruled, { scoring }) : ruled;
 }
 
 /** The session's form with the sheet's people and totals. `names` are the columns' headings. */
@@ -113,12 +134,8 @@ export function withSheet(
   while (rounds.at(-1)?.name === '' && rounds.at(-1)?.scores.every((score) => score === null)) {
     rounds.pop();
   }
-  const inTeams = draft.mode === 'teams' && seats.every((seat) => seat.team !== null);
   return {
-    ...draft,
-    mode: inTeams ? 'teams' : 'competitive',
-    scoring: table.scoring,
-    seats,
+    ...withSheetRules({ ...draft, seats }, table),
     winnersByHand: false,
     scoreSheet: {
       columns: table.seats.map(({ playerId }, at) => ({ playerId, name: names[at] ?? '' })),

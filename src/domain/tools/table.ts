@@ -16,6 +16,8 @@ export interface Table {
   /** A round's own name, or nothing for "Round 3". */
   rounds: string[];
   scoring: 'high' | 'low';
+  /** The toggle was pressed for this sheet. Otherwise the game knows better. */
+  scoringChosen?: boolean;
   /** When the first score was written. */
   startedAt: number | null;
   /** The timed session that the table was last laid for. */
@@ -61,6 +63,7 @@ export function laidFor(table: Table, sessionId: string, { seats, scoring }: Dra
     ...table,
     seats: seats.length > 1 ? seats.slice(0, MOST_SEATS).map(emptySeat) : table.seats,
     scoring: scoring === 'none' ? table.scoring : scoring,
+    scoringChosen: scoring === 'none' && table.scoringChosen,
     laidFor: sessionId,
   };
 }

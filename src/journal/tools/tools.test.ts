@@ -10,11 +10,13 @@ import {
   withoutRound,
   withRound,
   withRoundNamed,
+  withScoring,
 } from '@/domain/tools/scoreSheet';
 import { myTable, withSeatEarlier, withSitter } from '@/domain/tools/table';
 import { runTurn, secondsLeft } from '@/domain/tools/turnTimer';
 import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
+import { findGame } from '../games/gameChoices';
 import { readSession } from '../sessions/storedSession';
 import { discardTimer, finishTimer, startTimer } from '../timer/timerCommands';
 import { handOverSheet, logFromSheet } from './handOverSheet';
@@ -109,6 +111,25 @@ describe('the score sheet', () => {
       seats: [{ cells: [] }, { guestName: 'Ann', cells: [] }],
     });
     expect(await counts(journal)).toEqual({ scoreSheetSaved: 1 });
+  });
+
+  test.each([
+    ['low wins', { scoring: 'low' }, null, ['competitive', 'low', 'win'], ['competitive', 'low']],
+    ['co-op', { usualMode: 'coop' }, null, ['coop', 'high', 'none'], ['coop', 'high']],
+    ['teams', { usualMode: 'teams' }, null, ['competitive', 'high', 'loss'], ['teams', 'high']],
+    ['no points', { kind: 'video' }, null, ['competitive', 'high', 'loss'], ['solo', 'none']],
+    ['high wins, toggled', {}, 'low', ['competitive', 'low', 'win'], ['competitive', 'low']],
+  ])('10 against 20 in a game picked afterwards: %s', async (_, game, toggle, result, rules) => {
+    const journal = await testJournal();
+    const gameId = await addGame(journal, { title: 'Golf', kind: 'card', ...game });
+    const scored = sheet([['10', '20']]);
+    const table = toggle ? withScoring(scored, toggle) : scored;
+    const draft = await logFromSheet(journal, { table, names }, gameId);
+    const { session } = await readSession(journal, (await mustSave(journal, draft)).sessionId);
+    const { usualMode, scoring } = await findGame(journal, gameId);
+    expect([session.mode, session.scoring, session.outcome]).toEqual(result);
+    expect([usualMode, scoring]).toEqual(rules);
+    expect((await getTable(journal)).scoringChosen).toBe(false);
   });
 
   test('a timer brings its company, but never over a sheet, which outlives a discarded timer', async () => {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { firstInvalidCell, hasScores, wiped } from '@/domain/tools/scoreSheet';
+import { firstInvalidCell, hasScores, wiped, withScoring } from '@/domain/tools/scoreSheet';
 import { useT } from '@/i18n/useT';
 import { finishWithSheet, logFromSheet } from '@/journal/tools/handOverSheet';
 import { Button, IconButton } from '@/ui/Button';
@@ -81,7 +81,7 @@ function ScoreSheet({ title, table, change, sitters, seating, offers }: TableToo
               label={t.sessions.scoring}
               options={optionsOf(['high', 'low'] as const, t.common.scorings)}
               value={table.scoring}
-              onChange={(scoring) => change({ scoring })}
+              onChange={(scoring) => change((current) => withScoring(current, scoring))}
             />
             {!scored && offers}
           </Rounds>
