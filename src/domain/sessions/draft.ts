@@ -26,6 +26,8 @@ export interface DraftTable {
   winnersByHand: boolean;
   /** Picked by hand, for solo and co-op play. */
   outcome: Outcome;
+  /** An import may know my outcome and not who won. It stands until somebody is marked. */
+  unmarkedOutcome?: Outcome;
 }
 
 /** The session form as it is typed. One shape serves finishing, logging and editing. */
@@ -105,5 +107,6 @@ export function tableResult(table: DraftTable): TableResult {
     ...seat,
     winner: proposed?.[index] ?? seat.winner,
   }));
-  return { mode, seats, outcome: outcomeFromWinners(mode, seats), played };
+  const unmarked = played && !seats.some((seat) => seat.winner) ? table.unmarkedOutcome : undefined;
+  return { mode, seats, outcome: unmarked ?? outcomeFromWinners(mode, seats), played };
 }

@@ -46,5 +46,5 @@ export function withWinnerToggled(table: DraftTable, index: number): DraftTable 
     sameSide(mode, tapped, seat) ? !tapped.winner : seat.winner,
   );
   const seats = table.seats.map((seat, at) => ({ ...seat, winner: winners[at] ?? false }));
-  return { ...table, seats, winnersByHand: true };
+  return { ...table, seats, winnersByHand: true, unmarkedOutcome: undefined };
 }

@@ -54,6 +54,7 @@ export async function openEdit(
     // Stored winners are the truth. Only a table that has no result at all listens to new scores.
     winnersByHand: hasOpponents(mode) && seats.some((seat) => seat.winner || seat.score !== null),
     outcome,
+    ...(hasOpponents(mode) && !seats.some((seat) => seat.winner) && { unmarkedOutcome: outcome }),
     moments,
     mood: session.mood,
     note: session.note ?? '',

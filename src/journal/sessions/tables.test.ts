@@ -1,9 +1,12 @@
 import { ME } from '@/domain/players/player';
 import { blankSeat } from '@/domain/sessions/draft';
 import { withGame } from '@/domain/sessions/gameRules';
-import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
+import { withWinnerToggled } from '@/domain/sessions/seating';
+import { bringIn } from '@/testing/importing';
+import { firstPage, logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
 import { findGame } from '../games/gameChoices';
+import { listSessions } from './listSessions';
 import { newDraft, usualPlay } from './newDraft';
 import { openEdit } from './sessionDrafts';
 import { readSession } from './storedSession';
@@ -58,3 +61,16 @@ describe('changing the game on the form', () => {
     expect(await findGame(journal, golf)).toMatchObject({ usualMode: 'teams', scoring: 'none' });
   });
 });
+
+test.each(['loss', 'draw'])(
+  'an imported %s with no winner outlives an edit, until a crown is tapped',
+  async (outcome) => {
+    const journal = await testJournal();
+    await bringIn(journal, `Date,Game,Players,Result\n2025-01-20,Golf,"Me, Ann, Bob",${outcome}\n`);
+    const [{ id }] = await listSessions(journal, {}, firstPage);
+    const edited = async (change) =>
+      (await saved(journal, change((await openEdit(journal, id)).draft))).outcome;
+    expect(await edited((draft) => ({ ...draft, note: 'Close' }))).toBe(outcome);
+    expect(await edited((draft) => withWinnerToggled(withWinnerToggled(draft, 0), 0))).toBe('none');
+  },
+);
