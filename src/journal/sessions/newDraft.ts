@@ -63,13 +63,15 @@ export async function usualPlay(
       .get());
   const rules = game ? { mode: game.usualMode, scoring: game.scoring } : defaultRules('video');
   const seated = last ? await sameSeats(reader, last.id) : [];
+  // A table that I only watched is repeated only when that is asked for.
+  const asItWas = tableOf ? seated.length > 0 : seated.some((seat) => seat.playerId === ME);
   const length = Math.round((last?.activeMs ?? HOUR) / MINUTE) * MINUTE;
   return {
     table: {
       // A solo game has no rule for company, so its last table says how that was played.
       mode: last && (tableOf || rules.mode === 'solo') ? last.mode : rules.mode,
       scoring: rules.scoring,
-      seats: seated.length > 0 ? seated : [blankSeat(ME)],
+      seats: asItWas ? seated : [blankSeat(ME), ...seated],
       winnersByHand: false,
       outcome: 'none',
     },

@@ -74,3 +74,12 @@ test.each(['loss', 'draw'])(
     expect(await edited((draft) => withWinnerToggled(withWinnerToggled(draft, 0), 0))).toBe('none');
   },
 );
+
+test('I join the last table if I only watched it, unless that very session is repeated', async () => {
+  const journal = await testJournal();
+  const gameId = await addGame(journal, { title: 'Golf', kind: 'card' });
+  const others = [blankSeat(null, 'Ann'), blankSeat(null, 'Bob')];
+  const { sessionId } = await logPlay(journal, gameId, { seats: others });
+  expect((await newDraft(journal, gameId)).seats).toEqual([blankSeat(ME), ...others]);
+  expect((await newDraft(journal, gameId, sessionId)).seats).toEqual(others);
+});
