@@ -32,7 +32,7 @@ export interface DraftTable {
 
 /** The session form as it is typed. One shape serves finishing, logging and editing. */
 export interface SessionDraft extends DraftTable {
-  /** Where it is stored: `timer`, `log:<game id>` or `edit:<session id>`. */
+  /** Where it is stored: `timer`, `sheet`, `log:<game id>` or `edit:<session id>`. */
   key: string;
   purpose: 'finish' | 'log' | 'edit';
   sessionId: string;
@@ -57,6 +57,7 @@ export interface SessionDraft extends DraftTable {
 }
 
 export const TIMER_DRAFT = 'timer';
+export const SHEET_DRAFT = 'sheet';
 
 export function blankSeat(playerId: string | null, guestName: string | null = null): DraftSeat {
   return { playerId, guestName, team: null, role: null, scoreText: '', winner: false };

@@ -3,6 +3,7 @@ import type { SessionDraft } from '@/domain/sessions/draft';
 import { useT } from '@/i18n/useT';
 import type { OpenedDraft } from '@/journal/drafts/drafts';
 import { openEdit, openLog } from '@/journal/sessions/sessionDrafts';
+import { openSheetLog } from '@/journal/tools/handOverSheet';
 import type { ScreenProps } from '../shell/routes';
 import { StoredForm } from '../shell/StoredForm';
 import { SessionForm } from './form/SessionForm';
@@ -15,10 +16,10 @@ export function LogScreen({ route: { params } }: ScreenProps<'log'>): ReactNode 
   return (
     <StoredForm
       title={useT().sessions.titles.log}
-      open={openLog}
+      open={params?.from === 'sheet' ? openSheetLog : openLog}
       args={[params?.game ?? null, params?.like]}
     >
-      {(opened, notice) => form(opened, params?.from !== 'sheet' && notice)}
+      {form}
     </StoredForm>
   );
 }

@@ -9,7 +9,8 @@ import {
   sessions,
   timer,
 } from '@/db/schema';
-import { removeDraft, repointDrafts } from '../drafts/drafts';
+import { SHEET_DRAFT, type SessionDraft } from '@/domain/sessions/draft';
+import { readDraft, removeDraft, repointDrafts } from '../drafts/drafts';
 import type { Journal, Reader, Tx } from '../journal';
 import { logKey } from '../sessions/newDraft';
 import { editKey } from '../sessions/sessionDrafts';
@@ -35,6 +36,8 @@ export async function gameContents({ db }: Reader, gameId: string): Promise<Game
 async function removeGame(tx: Tx, gameId: string): Promise<void> {
   await removeDraft(tx, gameDraftKey(gameId));
   await removeDraft(tx, logKey(gameId));
+  const fromSheet = await readDraft<SessionDraft>(tx, SHEET_DRAFT);
+  if (fromSheet?.gameId === gameId) await removeDraft(tx, SHEET_DRAFT);
   await tx.db.delete(games).where(eq(games.id, gameId));
 }
 

@@ -1,10 +1,11 @@
-import type { SessionDraft } from '@/domain/sessions/draft';
+import { SHEET_DRAFT, type SessionDraft } from '@/domain/sessions/draft';
 import { LONGEST_MS, timingFrom } from '@/domain/sessions/timing';
 import { MINUTE } from '@/domain/time/clock';
 import { withSheet } from '@/domain/tools/scoreSheet';
 import type { Table } from '@/domain/tools/table';
-import { putDraft } from '../drafts/drafts';
-import type { Journal } from '../journal';
+import { putDraft, readDraft, type OpenedDraft } from '../drafts/drafts';
+import type { Journal, Reader } from '../journal';
+import { newDraft } from '../sessions/newDraft';
 import { openLog } from '../sessions/sessionDrafts';
 import { tally } from '../tallies/tally';
 import { finishTimer } from '../timer/timerCommands';
@@ -33,19 +34,46 @@ export function handOverSheet(
   });
 }
 
+/** The sheet's own form, apart from any that was left half filled for the game. */
+interface SheetDraft extends SessionDraft {
+  /** Tells a sheet that comes back corrected from the next one. */
+  sheetStartedAt: number | null;
+}
+
+async function formFor(reader: Reader, { startedAt }: Table, gameId: string): Promise<SheetDraft> {
+  const stored = await readDraft<SheetDraft>(reader, SHEET_DRAFT);
+  const typed = stored?.sheetStartedAt === startedAt ? stored : null;
+  if (typed?.gameId === gameId) return typed;
+  return {
+    ...(await newDraft(reader, gameId)),
+    ...(typed && { note: typed.note, photos: typed.photos, mood: typed.mood }),
+    key: SHEET_DRAFT,
+    sheetStartedAt: startedAt,
+  };
+}
+
 /** Fills in the form for logging this game, as a session that has just ended. */
 export async function logFromSheet(
   journal: Journal,
   sheet: NamedSheet,
   gameId: string,
 ): Promise<SessionDraft> {
-  const { draft } = await openLog(journal, gameId);
+  const draft = await formFor(journal, sheet.table, gameId);
   const now = Math.floor(journal.clock.now() / MINUTE) * MINUTE;
   const keptMs = Math.ceil((now - (sheet.table.startedAt ?? now)) / MINUTE) * MINUTE;
   const timed = keptMs >= KEPT_THROUGHOUT_MS && keptMs <= LONGEST_MS;
   const activeMs = timed ? keptMs : draft.timing.activeMs;
   const timing = timingFrom(now - (activeMs ?? 0), activeMs, journal.clock.zone());
   return handOverSheet(journal, sheet, { ...draft, timing });
+}
+
+/** The form that `logFromSheet` filled in. Once that is saved, its link opens the game's usual one. */
+export async function openSheetLog(
+  reader: Reader,
+  gameId: string | null,
+): Promise<OpenedDraft<SessionDraft>> {
+  const draft = await readDraft<SessionDraft>(reader, SHEET_DRAFT);
+  return draft ? { key: SHEET_DRAFT, draft, restored: false } : openLog(reader, gameId);
 }
 
 /** Finishes the running session with the sheet on its form. Null when none is running. */

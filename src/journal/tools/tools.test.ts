@@ -17,9 +17,10 @@ import { runTurn, secondsLeft } from '@/domain/tools/turnTimer';
 import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
 import { findGame } from '../games/gameChoices';
+import { keepSessionDraft, openLog } from '../sessions/sessionDrafts';
 import { readSession } from '../sessions/storedSession';
 import { discardTimer, finishTimer, startTimer } from '../timer/timerCommands';
-import { handOverSheet, logFromSheet } from './handOverSheet';
+import { handOverSheet, logFromSheet, openSheetLog } from './handOverSheet';
 import { roll, rollHistory } from './rolls';
 import { getTable, keepTable } from './table';
 import { changeTurnTimer, claimZero, getTurnTimer, passTheTurn, pickFirstPlayer } from './turns';
@@ -130,6 +131,28 @@ describe('the score sheet', () => {
     expect([session.mode, session.scoring, session.outcome]).toEqual(result);
     expect([usualMode, scoring]).toEqual(rules);
     expect((await getTable(journal)).scoringChosen).toBe(false);
+  });
+
+  test('its form is its own: kept for a corrected sheet, and apart from any abandoned one', async () => {
+    const journal = await testJournal();
+    const gameId = await addGame(journal, { title: 'Golf', kind: 'card' });
+    const log = (scores, startedAt) =>
+      logFromSheet(journal, { table: sheet([scores], 'high', startedAt), names }, gameId);
+    await keepSessionDraft(journal, { ...(await openLog(journal, gameId)).draft, note: 'Old' });
+
+    const first = await log(['1', '2'], 1);
+    expect(first.note).toBe('');
+    await keepSessionDraft(journal, { ...first, note: 'Typed' });
+    expect((await log(['1', '3'], 1)).note).toBe('Typed');
+    const next = await log(['5', '6'], 2);
+    expect(next.note).toBe('');
+    expect((await openSheetLog(journal, gameId)).draft).toEqual(next);
+
+    await mustSave(journal, next);
+    expect(await openLog(journal, gameId)).toMatchObject({
+      restored: true,
+      draft: { note: 'Old' },
+    });
   });
 
   test('a timer brings its company, but never over a sheet, which outlives a discarded timer', async () => {
