@@ -1,5 +1,5 @@
 import { FixedOffsetZone, type Zone } from 'luxon';
-import { DAY, MINUTE, type Clock } from '../time/clock';
+import { DAY, MINUTE } from '../time/clock';
 import { addDays, dayAt, instantAt, type Day, type TimeOfDay } from '../time/days';
 
 export const SHORTEST_MS = MINUTE;
@@ -21,8 +21,6 @@ export interface Timing {
   activeMs: number | null;
   pauses: Pause[];
 }
-
-export type TimingProblem = 'tooShort' | 'tooLong' | 'inFuture';
 
 export function timingFrom(startedAt: number, activeMs: number | null, zone: Zone): Timing {
   const utcOffset = zone.offset(startedAt);
@@ -65,25 +63,6 @@ export function withEnd(timing: Timing, time: TimeOfDay, here: Zone): Timing {
     if (activeMs > pause.afterMs) activeMs = Math.max(pause.afterMs, activeMs - pause.lengthMs);
   }
   return { ...timing, activeMs: Math.max(0, activeMs) };
-}
-
-/**
- * The limits apply to what was typed. `known` is what the timer measured or the journal already
- * holds: that can always be saved, unless the timer ran for less than a minute.
- */
-export function timingProblem(
-  timing: Timing,
-  known: Timing | null,
-  clock: Clock,
-): TimingProblem | null {
-  const { activeMs, startedAt, day } = timing;
-  const sameLength = known !== null && activeMs === known.activeMs;
-  if (activeMs === null ? !sameLength : activeMs < SHORTEST_MS) return 'tooShort';
-  if (!sameLength && (activeMs ?? 0) > LONGEST_MS) return 'tooLong';
-  if (sameLength && startedAt === known.startedAt && day === known.day) return null;
-  const latest = endOf(timing) ?? startedAt ?? instantAt(day, { hour: 0, minute: 0 }, clock.zone());
-  // Pickers work in whole minutes, so "just now" can lie a few seconds ahead.
-  return latest >= clock.now() + MINUTE ? 'inFuture' : null;
 }
 
 /** With `keepsEnd` the session grows backwards, as one that has just been played does. */

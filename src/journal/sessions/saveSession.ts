@@ -3,13 +3,8 @@ import { games } from '@/db/schema';
 import { hasInvalidScore, tableResult, type SessionDraft } from '@/domain/sessions/draft';
 import { chosenRules } from '@/domain/sessions/gameRules';
 import { sessionSearchKey } from '@/domain/sessions/searchKey';
-import {
-  endOf,
-  pausesWithin,
-  timingProblem,
-  zoneOf,
-  type TimingProblem,
-} from '@/domain/sessions/timing';
+import { endOf, pausesWithin, zoneOf } from '@/domain/sessions/timing';
+import { timingProblem, type TimingProblem } from '@/domain/sessions/timingProblem';
 import { textOrNull } from '@/domain/text/fold';
 import type { Clock } from '@/domain/time/clock';
 import { removeDraft } from '../drafts/drafts';
@@ -106,9 +101,7 @@ export async function recordSession(tx: Tx, draft: SessionDraft): Promise<SaveRe
   if (!(await isOpen(tx, draft))) return { status: 'closed' };
   const game = draft.gameId === null ? null : await findGame(tx, draft.gameId);
   if (!game) return { status: 'refused', problem: 'noGame' };
-  const problem = hasInvalidScore(draft)
-    ? 'invalidScore'
-    : timingProblem(draft.timing, draft.knownTiming, tx.clock);
+  const problem = hasInvalidScore(draft) ? 'invalidScore' : timingProblem(draft, tx.clock);
   if (problem) return { status: 'refused', problem };
 
   const before = draft.purpose === 'edit' ? await readSession(tx, draft.sessionId) : null;

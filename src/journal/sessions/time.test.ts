@@ -2,9 +2,11 @@ import { withEnd, withStart } from '@/domain/sessions/timing';
 import { HOUR, MINUTE } from '@/domain/time/clock';
 import { timeOfDayAt, today } from '@/domain/time/days';
 import { periodRange } from '@/domain/time/periods';
+import { bringIn } from '@/testing/importing';
 import { firstPage, logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { listResidents } from '../creatures/residents';
 import { addGame } from '../games/addGame';
+import { finishTimer, startTimer } from '../timer/timerCommands';
 import { upkeep } from '../upkeep';
 import { listSessions, overlappingGame, sessionTotals } from './listSessions';
 import { newDraft } from './newDraft';
@@ -139,4 +141,19 @@ test('editing an imported session forces neither a time nor a length, and earns 
   const { draft } = await openEdit(journal, sessionId);
   const { rewards } = await mustSave(journal, { ...draft, timing: { ...timing, activeMs: HOUR } });
   expect(rewards).toMatchObject({ meal: null, gold: { play: 0 } });
+});
+
+test('an imported 30 seconds can be edited as they are, while a timer of 30 seconds is refused', async () => {
+  const { journal, game } = await withGame('2026-03-11T20:00');
+  await bringIn(journal, 'Date,Game,Minutes\n2025-01-22,Ember Road,0.5\n');
+  const { draft } = await openEdit(journal, (await only(journal)).id);
+  const tooShort = { status: 'refused', problem: 'tooShort' };
+  const timing = { ...draft.timing, activeMs: 0.75 * MINUTE };
+  expect(await saveSession(journal, { ...draft, timing })).toEqual(tooShort);
+  await mustSave(journal, { ...draft, note: 'Quick' });
+  expect(await only(journal)).toMatchObject({ activeMs: 0.5 * MINUTE, note: 'Quick' });
+
+  await startTimer(journal, { gameId: game });
+  journal.clock.pass(0.5);
+  expect(await saveSession(journal, await finishTimer(journal))).toEqual(tooShort);
 });

@@ -1,13 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { looksForgotten } from '@/domain/sessions/timer';
-import {
-  endOf,
-  timingProblem,
-  withEnd,
-  withLength,
-  withStart,
-  zoneOf,
-} from '@/domain/sessions/timing';
+import { endOf, withEnd, withLength, withStart, zoneOf } from '@/domain/sessions/timing';
+import { timingProblem } from '@/domain/sessions/timingProblem';
 import { addDays, timeOfDayAt, type Day, type TimeOfDay } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
 import { overlappingGame } from '@/journal/sessions/listSessions';
@@ -99,7 +93,7 @@ export function WhenFields({ draft, change }: FieldsProps): ReactNode {
   const { clock } = useJournal();
   const { timing, knownTiming, purpose } = draft;
   const forgotten = purpose === 'finish' && looksForgotten(knownTiming ?? timing);
-  const problem = timingProblem(timing, knownTiming, clock);
+  const problem = timingProblem(draft, clock);
   const [open, setOpen] = useState(purpose !== 'finish' || forgotten || problem !== null);
   const overlap = useRead(overlappingGame, draft.sessionId, timing);
   return (
