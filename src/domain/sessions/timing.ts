@@ -1,9 +1,10 @@
 import { FixedOffsetZone, type Zone } from 'luxon';
-import { DAY, MINUTE } from '../time/clock';
-import { addDays, dayAt, instantAt, type Day, type TimeOfDay } from '../time/days';
+import { DAY, HOUR, MINUTE } from '../time/clock';
+import { addDays, dayAt, dayIn, instantAt, type Day, type TimeOfDay } from '../time/days';
 
 export const SHORTEST_MS = MINUTE;
 export const LONGEST_MS = DAY;
+const LONG_PAUSE_MS = 6 * HOUR;
 
 /** Placed by the active time before it, so that it moves with the start. */
 export interface Pause {
@@ -34,8 +35,7 @@ export function pausesWithin({ activeMs, pauses }: Timing): Pause[] {
 
 export function endOf(timing: Timing): number | null {
   if (timing.startedAt === null || timing.activeMs === null) return null;
-  const paused = pausesWithin(timing).reduce((sum, pause) => sum + pause.lengthMs, 0);
-  return timing.startedAt + timing.activeMs + paused;
+  return timing.startedAt + timing.activeMs + pausedFor(pausesWithin(timing));
 }
 
 /** The device's zone, unless the session was played elsewhere: then its own offset. */
@@ -51,18 +51,41 @@ export function withStart(timing: Timing, day: Day, time: TimeOfDay | null, here
   return { ...moved, pauses: timing.pauses };
 }
 
-/** Ends the session the first time after its start that the clocks show this time. */
-export function withEnd(timing: Timing, time: TimeOfDay, here: Zone): Timing {
-  const { day, startedAt } = timing;
-  if (startedAt === null) return timing;
-  const zone = zoneOf(timing, here);
-  const sameDay = instantAt(day, time, zone);
-  const end = sameDay > startedAt - MINUTE ? sameDay : instantAt(addDays(day, 1), time, zone);
-  let activeMs = end - startedAt;
-  for (const pause of timing.pauses) {
+function pausedFor(pauses: readonly Pause[]): number {
+  return pauses.reduce((sum, pause) => sum + pause.lengthMs, 0);
+}
+
+/** The active time in the first `spanMs` of a session with these pauses. */
+function activeWithin(spanMs: number, pauses: readonly Pause[]): number {
+  let activeMs = spanMs;
+  for (const pause of pauses) {
     if (activeMs > pause.afterMs) activeMs = Math.max(pause.afterMs, activeMs - pause.lengthMs);
   }
-  return { ...timing, activeMs: Math.max(0, activeMs) };
+  return Math.max(0, activeMs);
+}
+
+/** The day on which the clocks show this time within 12 hours of the instant. */
+export function nearestDay(time: TimeOfDay, instant: number, zone: Zone): Day {
+  const day = dayIn(zone, instant);
+  return addDays(day, Math.round((instant - instantAt(day, time, zone)) / DAY));
+}
+
+/**
+ * Ends the session the first time after its start that the clocks show this time. After a long
+ * pause that may be a day or more too early, so there it is the time nearest to the present end.
+ */
+export function withEnd(timing: Timing, time: TimeOfDay, here: Zone): Timing {
+  const { day, startedAt, pauses } = timing;
+  if (startedAt === null) return timing;
+  const zone = zoneOf(timing, here);
+  const lengthTo = (on: Day): number => activeWithin(instantAt(on, time, zone) - startedAt, pauses);
+  const first = instantAt(day, time, zone) > startedAt - MINUTE ? day : addDays(day, 1);
+  // Pauses that it no longer reaches count too, so that a slip of the picker can be taken back.
+  const played = Math.max(timing.activeMs ?? 0, pauses.at(-1)?.afterMs ?? 0);
+  const paused = pausedFor(pauses);
+  let last = paused >= LONG_PAUSE_MS ? nearestDay(time, startedAt + played + paused, zone) : first;
+  while (last > first && lengthTo(last) > LONGEST_MS) last = addDays(last, -1);
+  return { ...timing, activeMs: lengthTo(last > first ? last : first) };
 }
 
 /** With `keepsEnd` the session grows backwards, as one that has just been played does. */

@@ -6,7 +6,7 @@ import { bringIn } from '@/testing/importing';
 import { firstPage, logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { listResidents } from '../creatures/residents';
 import { addGame } from '../games/addGame';
-import { finishTimer, startTimer } from '../timer/timerCommands';
+import { finishTimer, pauseTimer, resumeTimer, startTimer } from '../timer/timerCommands';
 import { upkeep } from '../upkeep';
 import { listSessions, overlappingGame, sessionTotals } from './listSessions';
 import { newDraft } from './newDraft';
@@ -156,4 +156,24 @@ test('an imported 30 seconds can be edited as they are, while a timer of 30 seco
   await startTimer(journal, { gameId: game });
   journal.clock.pass(0.5);
   expect(await saveSession(journal, await finishTimer(journal))).toEqual(tooShort);
+});
+
+test("19:00-20:00 and the next day's 19:30-21:00, with the end edited to 20:55, are 145 minutes", async () => {
+  const { journal, game } = await withGame('2026-03-09T19:00');
+  await startTimer(journal, { gameId: game });
+  journal.clock.pass(60);
+  await pauseTimer(journal);
+  journal.clock.set('2026-03-10T19:30');
+  await resumeTimer(journal);
+  journal.clock.pass(90);
+  const { sessionId } = await mustSave(journal, await finishTimer(journal));
+  const { draft } = await openEdit(journal, sessionId);
+  const zone = journal.clock.zone();
+  const inThePause = withEnd(draft.timing, { hour: 18, minute: 0 }, zone);
+  expect(inThePause.activeMs).toBe(HOUR);
+  await mustSave(journal, {
+    ...draft,
+    timing: withEnd(inThePause, { hour: 20, minute: 55 }, zone),
+  });
+  expect((await only(journal)).activeMs).toBe(145 * MINUTE);
 });
