@@ -43,7 +43,7 @@ export interface SessionDraft extends DraftTable {
   timing: Timing;
   /** What the timer measured or the journal holds. Null for a session that is typed in. */
   knownTiming: Timing | null;
-  /** Until a start is picked, a logged session keeps its end and grows backwards. */
+  /** Until a time is picked, a logged session grows backwards, as does a timed one that outgrew its timer. */
   keepsEnd: boolean;
   moments: Moment[];
   mood: Mood | null;

@@ -88,14 +88,21 @@ export function withEnd(timing: Timing, time: TimeOfDay, here: Zone): Timing {
   return { ...timing, activeMs: lengthTo(last > first ? last : first) };
 }
 
-/** With `keepsEnd` the session grows backwards, as one that has just been played does. */
-export function withLength(
-  timing: Timing,
-  activeMs: number | null,
-  keepsEnd: boolean,
-  here: Zone,
-): Timing {
+/** Changes the length at the start. The end stays where it is, and so do the pauses after the start. */
+export function withLengthBefore(timing: Timing, activeMs: number, here: Zone): Timing {
   const end = endOf(timing);
-  if (!keepsEnd || end === null) return { ...timing, activeMs };
-  return timingFrom(end - (activeMs ?? 0), activeMs ?? 0, here);
+  if (end === null) return { ...timing, activeMs };
+  const grown = activeMs - (timing.activeMs ?? 0);
+  const pauses = pausesWithin(timing)
+    .map((pause) => ({ ...pause, afterMs: pause.afterMs + grown }))
+    .filter((pause) => pause.afterMs > 0);
+  const startedAt = end - activeMs - pausedFor(pauses);
+  return { ...timingFrom(startedAt, activeMs, zoneOf(timing, here)), pauses };
+}
+
+/** The active time from an instant, which may lie before the start, to the end. */
+export function activeSince(timing: Timing, instant: number): number {
+  const { startedAt, activeMs, pauses } = timing;
+  const skippedMs = instant - (startedAt ?? instant);
+  return (activeMs ?? 0) - (skippedMs < 0 ? skippedMs : activeWithin(skippedMs, pauses));
 }

@@ -81,7 +81,7 @@ export function finishTimer(journal: Journal): Promise<SessionDraft | null> {
     await payForBreak(tx, timer);
     await putTimer(tx, { ...timer, finishedAt: now });
     const timing = measuredTiming(timer, now);
-    const finished: SessionDraft = { ...draft, timing, knownTiming: timing };
+    const finished: SessionDraft = { ...draft, timing, knownTiming: timing, keepsEnd: false };
     await putDraft(tx, TIMER_DRAFT, finished);
     return finished;
   });

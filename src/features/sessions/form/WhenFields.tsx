@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { dayPicked, endPicked, lengthTyped, startPicked } from '@/domain/sessions/timeFields';
 import { looksForgotten } from '@/domain/sessions/timer';
-import { endOf, withEnd, withLength, withStart, zoneOf } from '@/domain/sessions/timing';
+import { endOf, zoneOf } from '@/domain/sessions/timing';
 import { timingProblem } from '@/domain/sessions/timingProblem';
 import { addDays, timeOfDayAt, type Day, type TimeOfDay } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
@@ -23,12 +24,12 @@ const EVENING = { hour: 19, minute: 0 };
 function Pickers({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
   const today = useToday();
-  const here = useJournal().clock.zone();
+  const { clock } = useJournal();
   const { timing } = draft;
   const start = timing.startedAt === null ? null : timeOfDayAt(timing.startedAt, timing.utcOffset);
   const end = endOf(timing);
-  const setStart = (day: Day, time: TimeOfDay | null): void =>
-    change({ timing: withStart(timing, day, time, here), keepsEnd: false });
+  const setDay = (day: Day): void => change(dayPicked(draft, day, clock));
+  const setStart = (time: TimeOfDay): void => change(startPicked(draft, time, clock));
   const days = [today, addDays(today, -1)].map((value) => ({
     value,
     label: t.format.day(value, today),
@@ -36,49 +37,28 @@ function Pickers({ draft, change }: FieldsProps): ReactNode {
   return (
     <>
       <Inline gap="xs" align="flex-end">
-        <DayPicker
-          label={t.sessions.date}
-          value={timing.day}
-          latest={today}
-          onChange={(day) => setStart(day, start)}
-        />
+        <DayPicker label={t.sessions.date} value={timing.day} latest={today} onChange={setDay} />
         {start ? (
-          <TimePicker
-            label={t.sessions.startTime}
-            value={start}
-            onChange={(time) => setStart(timing.day, time)}
-          />
+          <TimePicker label={t.sessions.startTime} value={start} onChange={setStart} />
         ) : (
-          <Button
-            fill
-            label={t.sessions.addStartTime}
-            onPress={() => setStart(timing.day, EVENING)}
-          />
+          <Button fill label={t.sessions.addStartTime} onPress={() => setStart(EVENING)} />
         )}
       </Inline>
       {draft.purpose === 'log' && (
-        <Choice
-          bare
-          label={t.sessions.when}
-          options={days}
-          value={timing.day}
-          onChange={(day) => setStart(day, start)}
-        />
+        <Choice bare label={t.sessions.when} options={days} value={timing.day} onChange={setDay} />
       )}
       <Inline gap="xs" align="flex-end">
         <Inline fill gap="xs">
           <LengthFields
             activeMs={timing.activeMs}
-            onChange={(activeMs) =>
-              change({ timing: withLength(timing, activeMs, draft.keepsEnd, here) })
-            }
+            onChange={(activeMs) => change(lengthTyped(draft, activeMs, clock))}
           />
         </Inline>
         {end !== null && (
           <TimePicker
             label={t.sessions.endTime}
-            value={timeOfDayAt(end, zoneOf(timing, here).offset(end))}
-            onChange={(time) => change({ timing: withEnd(timing, time, here), keepsEnd: false })}
+            value={timeOfDayAt(end, zoneOf(timing, clock.zone()).offset(end))}
+            onChange={(time) => change(endPicked(draft, time, clock))}
           />
         )}
       </Inline>
