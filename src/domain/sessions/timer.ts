@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '../time/clock';
 import { dayAt } from '../time/days';
-import type { Pause, Timing } from './timing';
+import { endOf, pausesWithin, type Pause, type Timing } from './timing';
 
 /** A pause of this length is a break: it earns gold and ends an unbroken stretch. */
 export const BREAK_MS = 5 * MINUTE;
@@ -50,6 +50,24 @@ export function paused(timer: Timer, now: number): Timer {
 export function resumed(timer: Timer, now: number): Timer {
   if (timer.runs.at(-1)?.to === null) return timer;
   return { ...timer, runs: [...timer.runs, { from: now, to: null }] };
+}
+
+/** A finished timer as if it had measured the time that its form was corrected to. */
+export function corrected(timer: Timer, timing: Timing): Timer {
+  const { startedAt, utcOffset } = timing;
+  const end = endOf(timing);
+  if (startedAt === null || end === null) return timer;
+  const runs: Run[] = [];
+  let from = startedAt;
+  let played = 0;
+  for (const { afterMs, lengthMs } of pausesWithin(timing)) {
+    const to = from + afterMs - played;
+    runs.push({ from, to });
+    from = to + lengthMs;
+    played = afterMs;
+  }
+  runs.push({ from, to: timer.runs.at(-1)?.to === null ? null : end });
+  return { ...timer, utcOffset, runs, finishedAt: end };
 }
 
 /** Back from the finish form. The time spent there is not play, and a paused timer stays paused. */

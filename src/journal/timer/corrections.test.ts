@@ -3,8 +3,9 @@ import { MINUTE } from '@/domain/time/clock';
 import { mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
 import { newDraft } from '../sessions/newDraft';
+import { keepSessionDraft } from '../sessions/sessionDrafts';
 import { readSession } from '../sessions/storedSession';
-import { finishTimer, pauseTimer, resumeTimer, startTimer } from './timerCommands';
+import { finishTimer, keepPlaying, pauseTimer, resumeTimer, startTimer } from './timerCommands';
 
 const start = (hour, minute) => (draft, clock) => startPicked(draft, { hour, minute }, clock);
 const end = (hour, minute) => (draft, clock) => endPicked(draft, { hour, minute }, clock);
@@ -55,6 +56,21 @@ test.each([
 ])('on the finish form: %s', async (_, from, spells, steps, expected) => {
   const { journal, draft } = await finished(from, spells);
   await expectSaved(journal, corrected(journal, draft, steps), expected);
+});
+
+// prettier-ignore
+test.each([
+  ['a corrected start', [10, 10, 10], [start(19, 0)], ['11T19:00', '11T20:35', 85]],
+  ['a corrected start of a paused timer', [10, 20], [start(19, 0)], ['11T19:00', '11T20:10', 70]],
+  ['a corrected end', [30], [end(20, 20)], ['11T20:00', '11T20:35', 25]],
+  ['the real end of a forgotten timer', [780], [end(23, 0)], ['11T20:00', '11T23:00', 180]],
+  ['the measured time in place of a blank length', [30], [length(null)], ['11T20:00', '11T20:35', 35]],
+])('going back for 5 more minutes keeps %s', async (_, spells, steps, expected) => {
+  const { journal, draft } = await finished('11T20:00', spells);
+  await keepSessionDraft(journal, corrected(journal, draft, steps));
+  await keepPlaying(journal);
+  journal.clock.pass(5);
+  await expectSaved(journal, await finishTimer(journal), expected);
 });
 
 test('a logged session grows backwards, and once it has a start it keeps its length', async () => {

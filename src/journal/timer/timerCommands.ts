@@ -1,5 +1,13 @@
 import { TIMER_DRAFT, type SessionDraft } from '@/domain/sessions/draft';
-import { measuredTiming, paused, reopened, resumed, type Timer } from '@/domain/sessions/timer';
+import {
+  corrected,
+  measuredTiming,
+  paused,
+  reopened,
+  resumed,
+  type Timer,
+} from '@/domain/sessions/timer';
+import { timingProblem } from '@/domain/sessions/timingProblem';
 import { putDraft, readDraft } from '../drafts/drafts';
 import { markPlaying } from '../games/markPlaying';
 import { payForBreak } from '../gold/payForBreak';
@@ -87,9 +95,16 @@ export function finishTimer(journal: Journal): Promise<SessionDraft | null> {
   });
 }
 
-/** Leaves the finish form for the timer. What was typed there is kept. */
+/** Leaves the finish form for the timer. What was typed there is kept, and so is a time that could be saved. */
 export async function keepPlaying(journal: Journal): Promise<void> {
-  await withTimer(journal, (tx, timer, now) => putTimer(tx, reopened(timer, now)));
+  await withTimer(journal, async (tx, timer, now) => {
+    if (timer.finishedAt === null) return;
+    const draft = await readDraft<SessionDraft>(tx, TIMER_DRAFT);
+    const { startedAt, activeMs } = measuredTiming(timer, now);
+    const changed = draft?.timing.startedAt !== startedAt || draft.timing.activeMs !== activeMs;
+    const carried = draft && changed && timingProblem(draft, tx.clock) === null;
+    await putTimer(tx, reopened(carried ? corrected(timer, draft.timing) : timer, now));
+  });
 }
 
 export interface DiscardedTimer {
