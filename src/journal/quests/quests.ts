@@ -10,7 +10,8 @@ import {
   type Means,
   type QuestSlot,
 } from '@/domain/quests/quests';
-import { addDays, calendarWeek, dayIn, today, type Day } from '@/domain/time/days';
+import { ranOver, type PlayedSession } from '@/domain/sessions/playedSession';
+import { addDays, calendarWeek, today, type Day } from '@/domain/time/days';
 import { pay } from '../gold/ledger';
 import type { Journal, Reader, Tx } from '../journal';
 import { readMeasures } from '../measures/readMeasures';
@@ -62,18 +63,13 @@ async function setQuests(tx: Tx): Promise<Quest[]> {
 }
 
 /**
- * Brings this week's quests up to date, and gives those that have moved. A session that began last
- * week and ended in this one moves last week's, on whose day it lies.
+ * Brings this week's quests up to date, and gives those that have moved. A session that ran over
+ * from an earlier week moves that week's, on whose day it lies.
  */
-export async function advanceQuests(
-  tx: Tx,
-  session?: { day: Day; endedAt: number | null },
-): Promise<Quest[]> {
-  const monday = thisMonday(tx);
-  const ranOver =
-    session?.endedAt && session.day < monday && dayIn(tx.clock.zone(), session.endedAt) >= monday;
-  const day = ranOver ? session.day : today(tx.clock);
-  const week = ranOver ? await weekQuests(tx, calendarWeek(day).from) : await setQuests(tx);
+export async function advanceQuests(tx: Tx, session?: PlayedSession): Promise<Quest[]> {
+  const late = session && ranOver(session, thisMonday(tx), tx.clock.zone());
+  const day = late ? session.day : today(tx.clock);
+  const week = late ? await weekQuests(tx, calendarWeek(day).from) : await setQuests(tx);
   const open = week.filter((quest) => quest.doneOn === null);
   const measures = open.map((quest) => questTemplates[quest.templateId].measure);
   const readings = await readMeasures(tx, measures, {

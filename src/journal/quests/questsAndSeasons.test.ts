@@ -6,7 +6,7 @@ import { cosmeticIds } from '@/domain/shop/cosmetics';
 import { MINUTE } from '@/domain/time/clock';
 import { addDays } from '@/domain/time/days';
 import { allRows } from '@/testing/fullJournal';
-import { logPlay, testJournal } from '@/testing/testJournal';
+import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
 import { goldBalance } from '../gold/ledger';
 import { addPlayer } from '../players/playerCommands';
@@ -16,6 +16,7 @@ import { newDraft } from '../sessions/newDraft';
 import { saveSession } from '../sessions/saveSession';
 import { openEdit } from '../sessions/sessionDrafts';
 import { buyCosmetic } from '../shop/shopCommands';
+import { finishTimer, startTimer } from '../timer/timerCommands';
 import { upkeep } from '../upkeep';
 import { claimQuest, swapQuest, weekQuests } from './quests';
 
@@ -94,6 +95,39 @@ test("Sunday 23:30 to Monday 01:30 counts in Sunday's quests and not in Monday's
   const moved = (monday) => quests.filter((it) => it.monday === monday && it.progress > 0).length;
   expect(moved('2026-03-02')).toBeGreaterThan(0);
   expect(moved('2026-03-09')).toBe(0);
+});
+
+test.each([
+  ['ran past midnight', '23:00', 65, 32],
+  ['was saved after midnight', '22:00', 115, 57],
+])('a timer on 31 March that %s earns the XP of its own season', async (_, from, minutes, xp) => {
+  const { journal, games } = await withShelf(`2026-03-31T${from}`);
+  await startTimer(journal, { gameId: games[0] });
+  journal.clock.pass(minutes);
+  const draft = await finishTimer(journal);
+  await travel(journal, '2026-04-01T00:05');
+  await mustSave(journal, draft);
+  await logPlay(journal, games[0], { start: '2026-03-30T10:00' });
+  expect(await listSeasons(journal)).toMatchObject([
+    { firstDay: '2026-04-01', xp: 0 },
+    { firstDay: '2026-01-01', xp: 120 + xp },
+  ]);
+});
+
+test("Sunday's timer moves the same quests, and pays for them, whether it is saved before midnight or after", async () => {
+  async function savedAt(time) {
+    const { journal, games } = await withShelf('2026-03-15T22:00');
+    await startTimer(journal, { gameId: games[0] });
+    journal.clock.pass(115);
+    const draft = await finishTimer(journal);
+    await travel(journal, time);
+    await mustSave(journal, { ...draft, ...keen });
+    await travel(journal, '2026-03-16T09:00');
+    return { quests: await weekQuests(journal, '2026-03-09'), gold: await goldBalance(journal) };
+  }
+  const late = await savedAt('2026-03-16T00:05');
+  expect(late.quests.some((quest) => quest.progress > 0)).toBe(true);
+  expect(late).toEqual(await savedAt('2026-03-15T23:55'));
 });
 
 test('one swap a week, a double tap claims once, and the rest is claimed when the week and season end', async () => {

@@ -10,7 +10,7 @@ import {
   seasonOf,
   seasonXp,
 } from '@/domain/seasons/season';
-import type { PlayedSession } from '@/domain/sessions/playedSession';
+import { ranOver, type PlayedSession } from '@/domain/sessions/playedSession';
 import { calendarWeek, daysBetween, today, type Day } from '@/domain/time/days';
 import { pay } from '../gold/ledger';
 import type { Journal, Reader, Tx } from '../journal';
@@ -40,11 +40,12 @@ async function dayXp({ db }: Tx, reason: 'playDays' | 'keepsake', day: Day): Pro
   return xp;
 }
 
-/** Only a recent session of the current season earns any. */
+/** Only a recent session earns any: one of the current season, or one that ran over into it. */
 export async function earnSeasonXp(tx: Tx, session: PlayedSession): Promise<number> {
   const { day } = session;
   const now = today(tx.clock);
-  if (seasonOf(day) !== seasonOf(now) || daysBetween(day, now) > playGold.withinDays) return 0;
+  const open = seasonOf(day) === seasonOf(now) || ranOver(session, seasonOf(now), tx.clock.zone());
+  if (!open || daysBetween(day, now) > playGold.withinDays) return 0;
   const credit = await creditMinutes(tx, 'season', session, seasonXp.caps);
   let xp = credit ? earnedForMinutes(credit.weekBefore, credit.counted, seasonXp.minutesPerXp) : 0;
   if (credit?.first) xp += await dayXp(tx, 'playDays', day);

@@ -96,6 +96,11 @@ function hasKeepsake(stored: StoredSession | null): boolean {
   return stored !== null && (stored.session.note !== null || stored.photos.length > 0);
 }
 
+/** A finish form that was moved to before its timer began is back-dated like any other. */
+function wasTimed({ purpose, knownTiming }: SessionDraft, { endedAt }: Session): boolean {
+  return purpose === 'finish' && (endedAt ?? 0) >= (knownTiming?.startedAt ?? Infinity);
+}
+
 /** The whole of a save, as a step of a larger command. */
 export async function recordSession(tx: Tx, draft: SessionDraft): Promise<SaveResult> {
   if (!(await isOpen(tx, draft))) return { status: 'closed' };
@@ -111,7 +116,8 @@ export async function recordSession(tx: Tx, draft: SessionDraft): Promise<SaveRe
   await insertSession(tx, stored);
   await updateGame(tx, game, draft, session);
   const newKeepsake = hasKeepsake(stored) && !hasKeepsake(before);
-  const rewards = await rewardSession(tx, { ...session, game, newKeepsake });
+  const timed = wasTimed(draft, session);
+  const rewards = await rewardSession(tx, { ...session, game, newKeepsake, timed });
   await (draft.purpose === 'finish' ? clearTimer(tx) : removeDraft(tx, draft.key));
   return { status: 'saved', sessionId: session.id, rewards, before };
 }
