@@ -1,4 +1,5 @@
 import type { SpeciesId } from '../creatures/speciesIds';
+import { quarterOf } from '../seasons/season';
 import { dayParts, type Day } from '../time/days';
 import { cosmetics, seasonCosmetics, type CosmeticId, type Slot } from './cosmetics';
 
@@ -23,9 +24,17 @@ export function seasonRewardOf(id: CosmeticId): SeasonReward | null {
   return { quarter, level: (seasonCosmetics[quarter].indexOf(id) + 1) * LEVELS_APART };
 }
 
-/** While its own season runs, a reward can only be earned. */
-export function isForSale(id: CosmeticId, day: Day): boolean {
-  return seasonRewardOf(id)?.quarter !== Math.ceil(dayParts(day).month / 3);
+/**
+ * A season's reward is sold once it has been missed: its quarter has ended since the journal was
+ * begun. While that quarter runs again, it can only be earned.
+ */
+export function isForSale(id: CosmeticId, day: Day, begunOn: Day): boolean {
+  const reward = seasonRewardOf(id);
+  if (!reward) return true;
+  const years = dayParts(day).year - dayParts(begunOn).year;
+  const seasonsEnded = 4 * years + quarterOf(day) - quarterOf(begunOn);
+  const seasonsAgo = (quarterOf(day) - reward.quarter + 4) % 4;
+  return seasonsAgo > 0 && seasonsAgo <= seasonsEnded;
 }
 
 /** A hat goes on `wearer`. Anything else has one place of its own. */

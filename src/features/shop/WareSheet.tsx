@@ -61,8 +61,11 @@ export function WareSheet({
     onClose();
     toast({ emblem: 'shop', text: t.shop.bought(name) });
   };
+  const reward = seasonRewardOf(id);
   const footer = {
-    seasonReward: <Notice text={t.shop.seasonReward(seasonRewardOf(id)?.level ?? 0)} />,
+    seasonReward: reward && (
+      <Notice text={t.shop.seasonReward(reward.level, t.shop.seasonMonths[reward.quarter])} />
+    ),
     forSale: (
       <>
         {gold < price && <Notice text={t.shop.missing(price - gold)} />}

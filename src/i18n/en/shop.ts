@@ -14,8 +14,14 @@ export const shop = {
   owned: 'Yours',
   onShow: 'On show',
   seasonal: 'Season',
-  seasonReward: (level: number) =>
-    `This season’s reward for level ${level}. If you miss it, it is sold here when the season ends.`,
+  seasonMonths: {
+    1: 'January to March',
+    2: 'April to June',
+    3: 'July to September',
+    4: 'October to December',
+  },
+  seasonReward: (level: number, months: string) =>
+    `The reward for level ${level} of the season from ${months}. If you miss it, it is sold here when that season ends.`,
   place: 'Put on show',
   remove: 'Put away',
   wearer: 'Who wears it',

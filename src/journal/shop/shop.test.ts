@@ -40,14 +40,32 @@ test('the last coin can be spent, and not twice', async () => {
   expect(await goldBalance(journal)).toBe(0);
 });
 
-test('a missed season reward goes on sale at local midnight, when the next ones leave', async () => {
+test('a missed season reward goes on sale at local midnight', async () => {
   const journal = await withGold(500);
   journal.clock.set('2026-03-31T23:59');
   expect(await buyCosmetic(journal, 'snowGlobe')).toEqual({ status: 'seasonReward' });
-  expect((await wareOf(journal, 'tulips')).status).toBe('forSale');
+  expect(await buyCosmetic(journal, 'tulips')).toEqual({ status: 'seasonReward' });
   journal.clock.pass(1);
   expect((await buyCosmetic(journal, 'snowGlobe')).status).toBe('bought');
   expect((await wareOf(journal, 'tulips')).status).toBe('seasonReward');
+});
+
+test.each([
+  ['2026-03-11', []],
+  ['2026-04-01', [1]],
+  ['2026-12-31', [1, 2, 3]],
+  ['2027-01-01', [2, 3, 4]],
+  ['2027-08-01', [1, 2, 4]],
+  ['2025-08-01', []],
+])('begun in March 2026, on %s the rewards of quarters %j are sold', async (day, quarters) => {
+  const journal = await withGold(0);
+  journal.clock.set(`${day}T12:00`);
+  const sold = (await readShop(journal)).wares.filter((it) => it.status === 'forSale');
+  expect(sold.map(({ id }) => id).sort()).toEqual(
+    cosmeticIds
+      .filter((id) => !seasonRewardOf(id) || quarters.includes(seasonRewardOf(id).quarter))
+      .sort(),
+  );
 });
 
 test('a granted reward is free, is given once and moves nothing in the room', async () => {

@@ -5,6 +5,7 @@ import { cosmetics, type CosmeticId } from '@/domain/shop/cosmetics';
 import { isForSale, spotFor } from '@/domain/shop/shelf';
 import { today } from '@/domain/time/days';
 import { bringArrivals } from '../creatures/arrivals';
+import { journalBegunOn } from '../creatures/starter';
 import { awardTrophies } from '../trophies/trophies';
 import { goldBalance, pay } from '../gold/ledger';
 import type { Journal, Tx } from '../journal';
@@ -36,7 +37,7 @@ export function buyCosmetic(
     const day = today(tx.clock);
     const { price } = cosmetics[id];
     if (await owns(tx, id)) return { status: 'alreadyOwned' };
-    if (!isForSale(id, day)) return { status: 'seasonReward' };
+    if (!isForSale(id, day, await journalBegunOn(tx))) return { status: 'seasonReward' };
     const missing = price - (await goldBalance(tx));
     if (missing > 0) return { status: 'tooDear', missing };
 

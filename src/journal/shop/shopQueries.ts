@@ -8,6 +8,7 @@ import {
 } from '@/domain/shop/cosmetics';
 import { isForSale, type Spot } from '@/domain/shop/shelf';
 import { today } from '@/domain/time/days';
+import { journalBegunOn } from '../creatures/starter';
 import { goldBalance } from '../gold/ledger';
 import type { Reader } from '../journal';
 
@@ -27,12 +28,13 @@ export interface Shop {
   wares: Ware[];
 }
 
-async function listWares({ db, clock }: Reader): Promise<Ware[]> {
-  const rows = new Map((await db.select().from(owned)).map((row) => [row.id, row]));
-  const day = today(clock);
+async function listWares(reader: Reader): Promise<Ware[]> {
+  const rows = new Map((await reader.db.select().from(owned)).map((row) => [row.id, row]));
+  const day = today(reader.clock);
+  const begunOn = await journalBegunOn(reader);
   return cosmeticIds.map((id) => {
     const row = rows.get(id);
-    const unowned = isForSale(id, day) ? 'forSale' : 'seasonReward';
+    const unowned = isForSale(id, day, begunOn) ? 'forSale' : 'seasonReward';
     const spot = (row?.place ?? null) as Spot | null;
     return { id, ...cosmetics[id], status: row ? 'owned' : unowned, spot };
   });
@@ -42,7 +44,9 @@ export async function readShop(reader: Reader): Promise<Shop> {
   return { gold: await goldBalance(reader), wares: await listWares(reader) };
 }
 
-export async function cosmeticsOnShow(reader: Reader): Promise<OnShow> {
-  const wares = await listWares(reader);
-  return Object.fromEntries(wares.flatMap(({ id, spot }) => (spot ? [[spot, id]] : [])));
+export async function cosmeticsOnShow({ db }: Reader): Promise<OnShow> {
+  const rows = await db.select().from(owned);
+  return Object.fromEntries(
+    rows.flatMap(({ id, place }) => (place && id in cosmetics ? [[place, id]] : [])),
+  );
 }
