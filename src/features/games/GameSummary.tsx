@@ -6,6 +6,7 @@ import type { Game } from '@/journal/games/gameChoices';
 import { gameRecord } from '@/journal/games/gameRecord';
 import { tagsOf } from '@/journal/games/library';
 import { addGamePhotos, listPhotos } from '@/journal/photos/album';
+import { albumOwner } from '@/journal/photos/interruptedPhotos';
 import { Button } from '@/ui/Button';
 import { Figure, Figures } from '@/ui/Figure';
 import { Icon } from '@/ui/Icon';
@@ -115,7 +116,10 @@ export function GameSummary({ game }: { game: Game & { genres: Genre[] } }): Rea
         }
       >
         <PhotoStrip photos={photos} />
-        <AddPhotos onAdd={(added) => run(addGamePhotos, game.id, added)} />
+        <AddPhotos
+          owner={albumOwner(game.id)}
+          onAdd={(added) => run(addGamePhotos, game.id, added)}
+        />
       </Section>
     </>
   );

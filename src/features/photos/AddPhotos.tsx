@@ -1,27 +1,21 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { StoredPicture } from '@/domain/photos/picture';
 import { useT } from '@/i18n/useT';
-import { takeInPhoto } from '@/journal/photos/pictureFiles';
 import { pictures } from '@/platform/pictures';
-import type { Picking } from '@/platform/pictures/Pictures';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
 import { Notice } from '@/ui/states';
-import { useTakeIn } from './useTakeIn';
+import { usePickPhotos } from './usePickPhotos';
 
-export function AddPhotos({ onAdd }: { onAdd: (photos: StoredPicture[]) => unknown }): ReactNode {
+export interface AddPhotosProps {
+  /** The key of a session's draft, or a game's `albumOwner`. */
+  owner: string;
+  onAdd: (photos: StoredPicture[]) => unknown;
+}
+
+export function AddPhotos({ owner, onAdd }: AddPhotosProps): ReactNode {
   const t = useT();
-  const { take, busy, hint } = useTakeIn(takeInPhoto);
-  const add = async (picking: Promise<Picking>): Promise<void> => {
-    const taken = await take(picking);
-    if (taken.length > 0) onAdd(taken);
-  };
-  // Android may have closed the app while its camera was open.
-  const recover = useEffectEvent(async () => {
-    const found = await pictures.interrupted().catch(() => []);
-    if (found.length > 0) await add(Promise.resolve({ kind: 'picked', pictures: found }));
-  });
-  useEffect(() => void recover(), []);
+  const { pick, busy, hint } = usePickPhotos(owner, onAdd);
   return (
     <>
       <Inline wrap gap="xs">
@@ -30,14 +24,14 @@ export function AddPhotos({ onAdd }: { onAdd: (photos: StoredPicture[]) => unkno
           icon="image"
           label={t.photos.gallery}
           disabled={busy}
-          onPress={() => add(pictures.fromGallery('many'))}
+          onPress={() => pick(() => pictures.fromGallery('many'))}
         />
         <Button
           fill
           icon="camera"
           label={t.photos.camera}
           disabled={busy}
-          onPress={() => add(pictures.fromCamera())}
+          onPress={() => pick(() => pictures.fromCamera())}
         />
       </Inline>
       {busy && <Notice text={t.photos.adding} />}

@@ -10,7 +10,7 @@ import { useReadOnce } from '../shell/useRead';
 function Fields({ note, photos }: Keepsakes): ReactNode {
   const run = useCommand();
   const [value, change] = useKept({ note, photos }, (kept) => run(noteWhilePlaying, kept));
-  return <NoteAndPhotos value={value} change={change} />;
+  return <NoteAndPhotos draftKey={TIMER_DRAFT} value={value} change={change} />;
 }
 
 /** The note and photos of the running session, which the finish form starts from. */

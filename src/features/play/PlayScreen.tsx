@@ -43,7 +43,8 @@ export function PlayScreen(): ReactNode {
       {timer && <RunningSession timer={timer} />}
       {timer !== undefined && <TableTools />}
       {timer !== undefined && <PhoneGamesRow />}
-      {timer && focused && <LiveNotes key={timer.sessionId} />}
+      {/* A finished session's draft belongs to its form, which would overwrite anything added here. */}
+      {timer?.finishedAt === null && focused && <LiveNotes key={timer.sessionId} />}
       {timer === null && <LatestSessions filter={{}} />}
     </Screen>
   );

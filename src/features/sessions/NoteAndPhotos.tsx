@@ -12,9 +12,11 @@ import type { Change } from '../shell/useKept';
 export type Keepsakes = Pick<SessionDraft, 'note' | 'photos'>;
 
 export function NoteAndPhotos({
+  draftKey,
   value,
   change,
 }: {
+  draftKey: string;
   value: Keepsakes;
   change: Change<Keepsakes>;
 }): ReactNode {
@@ -38,7 +40,7 @@ export function NoteAndPhotos({
       <Stack gap="xs">
         <Caption>{t.photos.photos}</Caption>
         <PhotoStrip photos={value.photos} onDelete={remove} />
-        <AddPhotos onAdd={add} />
+        <AddPhotos owner={draftKey} onAdd={add} />
       </Stack>
     </>
   );

@@ -20,6 +20,8 @@ export interface ScaledPicture {
 export interface Pictures {
   fromGallery(count: 'one' | 'many'): Promise<Picking>;
   fromCamera(): Promise<Picking>;
+  /** Whether the system may close the app while a picker is open. */
+  interruptible: boolean;
   /** What was picked while Android had closed the app to make room for the camera. Answers once. */
   interrupted(): Promise<FoundPicture[]>;
   /** An upright JPEG of the pixels alone, so without location, no longer than `longSide`. */

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PictureOrigin } from '@/domain/photos/picture';
 import type { FoundPicture, Picking, Pictures } from './Pictures';
 import { takeTemporaryFile } from './temporaryFile';
@@ -53,6 +54,8 @@ export const pictures: Pictures = {
       const { granted } = await ImagePicker.requestCameraPermissionsAsync();
       return granted ? ImagePicker.launchCameraAsync(options) : 'denied';
     }),
+
+  interruptible: Platform.OS === 'android',
 
   async interrupted() {
     const result = await ImagePicker.getPendingResultAsync();

@@ -103,7 +103,7 @@ export function DetailFields({ draft, change, game }: FieldsProps & { game: Game
         onChange={(mood) => change({ mood })}
         onClear={() => change({ mood: null })}
       />
-      <NoteAndPhotos value={draft} change={change} />
+      <NoteAndPhotos draftKey={draft.key} value={draft} change={change} />
       <SessionScreenshots draft={draft} change={change} />
       {(all || had.location !== '') && <LocationField draft={draft} change={change} />}
       {(all || had.leftOut) && (
