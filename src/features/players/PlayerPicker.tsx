@@ -40,7 +40,8 @@ export function PlayerPicker({
   const found = all?.filter(
     (player) => offers(player) && (player.searchKey || fold(player.name)).includes(key),
   );
-  const namesake = all?.find((player) => player.searchKey === key);
+  // Me has no stored name, and would be the namesake of an empty search.
+  const namesake = key === '' ? undefined : all?.find((player) => player.searchKey === key);
   const canAdd = adds && key !== '';
 
   const pick = (id: string): unknown => {
