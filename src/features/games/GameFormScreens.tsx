@@ -16,7 +16,7 @@ import { Field } from '@/ui/Field';
 import { Emblem } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Notice } from '@/ui/states';
-import { useCopyingPictures } from '../photos/useTakeIn';
+import { SaveFooter } from '../photos/SaveFooter';
 import { useSettings } from '../settings/useSettings';
 import type { ScreenProps } from '../shell/routes';
 import { Screen } from '../shell/Screen';
@@ -55,7 +55,6 @@ function Form({ opened, notice, isNew, asked = false }: FormProps): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
-  const copying = useCopyingPictures();
   const mayLookUp = useSettings()[0]?.catalogueLookup;
   const [form, change] = useKept(opened.draft, (typed) => run(keepDraft, opened.key, typed));
   const [lookingUp, setLookingUp] = useState(isNew || asked);
@@ -80,16 +79,11 @@ function Form({ opened, notice, isNew, asked = false }: FormProps): ReactNode {
     <Screen
       title={isNew ? t.games.add : t.games.edit}
       footer={
-        <>
-          {farProblem && <Notice tone="warning" text={t.games.problems[farProblem]} />}
-          <Button
-            look="primary"
-            icon="check"
-            label={t.common.save}
-            disabled={copying}
-            onPress={save}
-          />
-        </>
+        <SaveFooter
+          tone="warning"
+          problem={farProblem && t.games.problems[farProblem]}
+          onSave={save}
+        />
       }
     >
       {notice}

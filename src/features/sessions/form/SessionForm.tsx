@@ -10,11 +10,10 @@ import { keepSessionDraft } from '@/journal/sessions/sessionDrafts';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
-import { Notice } from '@/ui/states';
 import { useToast } from '@/ui/Toast';
 import { GameCover } from '../../games/GameCover';
 import { GamePicker } from '../../games/GamePicker';
-import { useCopyingPictures } from '../../photos/useTakeIn';
+import { SaveFooter } from '../../photos/SaveFooter';
 import { useRewardMoment } from '../../rewards/RewardMoment';
 import { Screen } from '../../shell/Screen';
 import { useCommand } from '../../shell/useCommand';
@@ -39,7 +38,6 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
   const go = useGo();
   const run = useCommand();
   const toast = useToast();
-  const copying = useCopyingPictures();
   const celebrate = useRewardMoment();
   const [picking, setPicking] = useState(false);
   const [problem, setProblem] = useState<SaveProblem | null>(null);
@@ -70,18 +68,7 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
     <Screen
       title={t.sessions.titles[draft.purpose]}
       actions={actions}
-      footer={
-        <>
-          {problem && <Notice tone="problem" text={t.sessions.problems[problem]} />}
-          <Button
-            look="primary"
-            icon="check"
-            label={t.common.save}
-            disabled={copying}
-            onPress={save}
-          />
-        </>
-      }
+      footer={<SaveFooter problem={problem && t.sessions.problems[problem]} onSave={save} />}
     >
       {notice?.(draft)}
       {game && (
