@@ -10,4 +10,4 @@ export const tallyNames = [
   'backupMade',
 ] as const;
 
-export type Tally = (typeof tallyNames)[number];
+export type TallyName = (typeof tallyNames)[number];

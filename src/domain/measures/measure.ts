@@ -1,6 +1,6 @@
 import type { GameKind } from '../games/game';
 import type { Genre } from '../games/genres';
-import type { Tally } from '../tallies';
+import type { TallyName } from '../tallies';
 
 /** What can be counted over sessions. */
 export type Count = 'sessions' | 'hours' | 'days' | 'weeks' | 'games';
@@ -28,7 +28,7 @@ export type Total =
   | 'residents' | 'topLevel' | 'seated' | 'cosmetics' | 'gold' | 'breaks' | 'quests' | 'seasonLevels';
 
 /** The one set of numbers that creatures, trophies and quests ask about: `hours:rpg`, `weeks`, `players`. */
-export type Measure = Count | `${Count}:${Activity}` | Total | Tally;
+export type Measure = Count | `${Count}:${Activity}` | Total | TallyName;
 
 export interface Goal {
   measure: Measure;

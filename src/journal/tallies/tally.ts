@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { tallies } from '@/db/schema';
-import type { Tally } from '@/domain/tallies';
+import type { TallyName } from '@/domain/tallies';
 import type { Journal, Tx } from '../journal';
 
-export async function tally({ db }: Tx, name: Tally, by = 1): Promise<void> {
+export async function tally({ db }: Tx, name: TallyName, by = 1): Promise<void> {
   await db
     .insert(tallies)
     .values({ name, count: by })
