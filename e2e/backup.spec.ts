@@ -20,7 +20,7 @@ async function contents(zip: Buffer) {
 test('acceptance check 10: backup round trip', async ({ page, profile, baseURL }) => {
   await page.goto('/settings');
   await pickBackup(page, STORED.subarray(0, -100));
-  await expect(page.getByText(/damaged or incomplete.*Nothing was changed/)).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(/damaged or incomplete.*Nothing was changed/);
   await restoreBackup(page, STORED);
   await page.goto('/settings');
   // By keyboard, since the old timer's break prompt can lie over it.

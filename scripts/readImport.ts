@@ -5,7 +5,7 @@ import { basename, resolve } from 'node:path';
 import { SystemZone } from 'luxon';
 import { openDatabase } from '@/db/database';
 import { readFile, type ReadFile } from '@/domain/imports/readFile';
-import { MOST_BYTES, Refusal } from '@/domain/imports/refusal';
+import { MOST_BYTES, Unreadable } from '@/domain/imports/unreadable';
 import { imports as words } from '@/i18n/en/imports';
 import { previewImport } from '@/journal/imports/planImport';
 import { runImport } from '@/journal/imports/runImport';
@@ -20,8 +20,10 @@ function read(given: string): ReadFile {
   const path = resolve(process.env.INIT_CWD ?? '', given);
   const name = basename(path);
   const file =
-    statSync(path).size > MOST_BYTES ? new Refusal('tooBig') : readFile(name, readFileSync(path));
-  if (file instanceof Refusal) throw new Error(`${name}: ${words.refusals[file.why](file.row)}`);
+    statSync(path).size > MOST_BYTES
+      ? new Unreadable('tooBig')
+      : readFile(name, readFileSync(path));
+  if (file instanceof Unreadable) throw new Error(`${name}: ${words.refusals[file.why](file.row)}`);
   const question = file.sheet?.layout.question;
   if (question)
     throw new Error(

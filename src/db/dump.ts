@@ -68,19 +68,30 @@ async function fill(driver: SqlDriver, name: string, table: TableDump | undefine
   if (table?.columns.join() !== columns.join()) throw new UnfitDumpError(name);
   // Names come from our own schema, never from the dump.
   const insert = `insert into "${name}" select ${columns.map((_, at) => `value ->> ${at}`).join(', ')} from json_each(?)`;
-  for (const part of table.parts) await driver.query(insert, [part]);
+  for (const part of table.parts) {
+    await driver.query(insert, [part]).catch((error: unknown) => {
+      throw /constraint|mismatch|malformed JSON/.test(String(error))
+        ? new UnfitDumpError(name)
+        : error;
+    });
+  }
   const [[rows] = []] = await driver.query(`select count(*) from "${name}"`, []);
   if (rows !== table.rows) throw new UnfitDumpError(name);
 }
 
+export interface LoadOptions {
+  scripts?: readonly string[];
+  check?: (driver: SqlDriver) => Promise<void>;
+}
+
 /**
  * Replaces the whole journal in one transaction. The tables are made as they were at the dump's
- * format, filled, and taken through the later migrations.
+ * format, filled, taken through the later migrations and given to `check`, which may refuse them.
  */
 export function load(
   driver: SqlDriver,
   { format, tables }: Dump,
-  scripts = migrations,
+  { scripts = migrations, check }: LoadOptions = {},
 ): Promise<void> {
   return reshape(driver, scripts.length, async () => {
     for (const name of await tableNames(driver)) await driver.exec(`drop table "${name}"`);
@@ -93,5 +104,6 @@ export function load(
       );
     }
     for (const script of scripts.slice(format)) await driver.exec(script);
+    await check?.(driver);
   });
 }

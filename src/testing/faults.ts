@@ -28,6 +28,8 @@ export class Faults {
         const member: unknown = Reflect.get(target, name);
         if (typeof member !== 'function') return member;
         return async (...args: unknown[]) => {
+          // A file whose closing fails is closed all the same.
+          if (name === 'close') return member().then(() => this.check());
           // These two touch no disk. SQLite undoes a transaction even when the disk is gone.
           if (!/^(ROLLBACK|PRAGMA foreign_keys)/.test(String(args[0]))) this.check();
           const result = await member(...args);

@@ -1,15 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
-import {
-  appendFile,
-  mkdir,
-  open,
-  readdir,
-  readFile,
-  rename,
-  rm,
-  statfs,
-  writeFile,
-} from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -38,12 +28,15 @@ export function nodeFileStore(dir: string): FileStore {
       await writeFile(at(`${path}.part`), bytes);
       await rename(at(`${path}.part`), at(path));
     },
-    read: async (path) => new Uint8Array(await readFile(at(path))),
+    async read(path) {
+      const { buffer, byteOffset, length } = await readFile(at(path));
+      return new Uint8Array(buffer, byteOffset, length);
+    },
     source: async (path) => nodeSource(at(path)),
     async sink(path) {
       await mkdir(dirname(at(path)), { recursive: true });
-      await writeFile(at(path), '');
-      return { write: (bytes) => appendFile(at(path), bytes), close: async () => undefined };
+      const file = await open(at(path), 'w');
+      return { write: (bytes) => file.writeFile(bytes), close: () => file.close() };
     },
     async freeSpace() {
       const { bavail, bsize } = await statfs(tmpdir());

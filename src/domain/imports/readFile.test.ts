@@ -3,7 +3,7 @@ import { MINUTE } from '../time/clock';
 import { readLength } from './amounts';
 import { readDate } from './dates';
 import { readFile } from './readFile';
-import { MOST_BYTES } from './refusal';
+import { MOST_BYTES } from './unreadable';
 
 const lines = (...rows) => rows.join('\n');
 const plays = (text, choices) => opened(text, choices).reading.plays;

@@ -4,7 +4,7 @@ import { readBgStats } from './readers/bgStats';
 import { readLibrary } from './readers/libraries';
 import { likelyKind, readSheet } from './readers/sheet';
 import type { Reading } from './reading';
-import { MOST_RECORDS, Refusal } from './refusal';
+import { MOST_RECORDS, Unreadable } from './unreadable';
 import { readGrid, type Grid } from './sheet/grid';
 import { layoutOf, type Layout, type SheetChoices } from './sheet/layout';
 import { fileText, type CodePage } from './text';
@@ -33,7 +33,7 @@ function readText(
 ): Pick<ReadFile, 'reading' | 'sheet'> {
   if (/^\s*(\{|\[\s*[{[\]"\d])/.test(text)) return { reading: readBgStats(text, name) };
   if (BGG_PLAYS.test(text)) return { reading: readBggPlays(text) };
-  if (/^\s*(<|%PDF)/.test(text)) throw new Refusal('unknown');
+  if (/^\s*(<|%PDF)/.test(text)) throw new Unreadable('unknown');
   const grid = readGrid(text);
   const reading = readLibrary(grid);
   if (reading) return { reading };
@@ -42,21 +42,21 @@ function readText(
   return { reading: readSheet(grid, layout, kind), sheet: { grid, layout, kind } };
 }
 
-/** Recognises a file by its content and reads it. One that cannot be imported gives a `Refusal`. */
+/** Recognises a file by its content and reads it. One that cannot be imported gives a `Unreadable`. */
 export function readFile(
   name: string,
   bytes: Uint8Array,
   choices: FileChoices = {},
-): ReadFile | Refusal {
+): ReadFile | Unreadable {
   try {
     const { text, codePage } = fileText(bytes, choices.codePage);
     const read = readText(text, name, choices);
     const { games, plays } = read.reading;
     return Math.max(games.length, plays.length) > MOST_RECORDS
-      ? new Refusal('tooMany')
+      ? new Unreadable('tooMany')
       : { name, codePage, ...read };
   } catch (error) {
-    if (error instanceof Refusal) return error;
+    if (error instanceof Unreadable) return error;
     throw error;
   }
 }

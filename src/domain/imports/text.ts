@@ -1,5 +1,5 @@
 import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { MOST_BYTES, Refusal } from './refusal';
+import { MOST_BYTES, Unreadable } from './unreadable';
 
 /** What Excel's plain "CSV" is saved in on a Russian and on a Western Windows. */
 export const codePages = ['windows-1251', 'windows-1252'] as const;
@@ -21,17 +21,17 @@ function likelyCodePage(bytes: Uint8Array): CodePage {
 }
 
 export function fileText(bytes: Uint8Array, chosen?: CodePage): FileText {
-  if (bytes.length > MOST_BYTES) throw new Refusal('tooBig');
+  if (bytes.length > MOST_BYTES) throw new Unreadable('tooBig');
   // Zip, which holds .xlsx, .ods and our backups, and the older container of .xls.
   if (/^(80,75,3,4|208,207,17,224)$/.test(bytes.subarray(0, 4).join()))
-    throw new Refusal('archive');
+    throw new Unreadable('archive');
   const unicode = legacyHookDecode(bytes);
   // A stray bad byte in a file that is otherwise UTF-8 does not make it another encoding.
   const legacy =
     !getBOMEncoding(bytes) && count(unicode, /\ufffd/g) > count(unicode, /[^\0-\x7f\ufffd]/g);
   const codePage = legacy ? (chosen ?? likelyCodePage(bytes)) : null;
   const text = codePage ? legacyHookDecode(bytes, codePage) : unicode;
-  if (/[\0-\x08]/.test(text)) throw new Refusal('notText');
-  if (text.trim() === '') throw new Refusal('empty');
+  if (/[\0-\x08]/.test(text)) throw new Unreadable('notText');
+  if (text.trim() === '') throw new Unreadable('empty');
   return { text: text.replace(/\r\n?/g, '\n'), codePage };
 }

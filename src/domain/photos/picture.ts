@@ -1,6 +1,8 @@
 export const pictureOrigins = ['screenshot', 'gallery', 'camera'] as const;
 export type PictureOrigin = (typeof pictureOrigins)[number];
 
+export const PICTURE_PATH = /^(pictures|covers)\/[\w-][\w.-]*$/;
+
 /** The app's own scaled copy of a picture. Both paths are relative to the file store. */
 export interface StoredPicture {
   path: string;

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { MOST_BYTES, Refusal } from '@/domain/imports/refusal';
+import { MOST_BYTES, Unreadable } from '@/domain/imports/unreadable';
 import { useT } from '@/i18n/useT';
 import type { ImportSummary } from '@/journal/imports/runImport';
 import { pickFiles } from '@/platform/documents';
@@ -35,9 +35,9 @@ export function ImportScreen(): ReactNode {
     for (const source of picked) {
       const file =
         source.size > MOST_BYTES
-          ? new Refusal('tooBig')
+          ? new Unreadable('tooBig')
           : openFile(source.name, await source.read(0, source.size), {});
-      if (file instanceof Refusal)
+      if (file instanceof Unreadable)
         refused.push(`${source.name}: ${words.refusals[file.why](file.row)}`);
       else opened.push(file);
     }

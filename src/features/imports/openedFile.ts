@@ -1,5 +1,5 @@
 import { readFile, type FileChoices, type ReadFile } from '@/domain/imports/readFile';
-import { Refusal } from '@/domain/imports/refusal';
+import { Unreadable } from '@/domain/imports/unreadable';
 
 /** Keeps its bytes, so that it can be read again when the user corrects a guess. */
 export type OpenedFile = ReadFile & { bytes: Uint8Array; choices: FileChoices };
@@ -8,14 +8,14 @@ export function openFile(
   name: string,
   bytes: Uint8Array,
   choices: FileChoices,
-): OpenedFile | Refusal {
+): OpenedFile | Unreadable {
   const file = readFile(name, bytes, choices);
-  return file instanceof Refusal ? file : { ...file, bytes, choices };
+  return file instanceof Unreadable ? file : { ...file, bytes, choices };
 }
 
 /** A choice with which the file could not be read at all is not taken. */
 export function withChoices(file: OpenedFile, choices: FileChoices): OpenedFile {
   const roles = { ...file.choices.roles, ...choices.roles };
   const again = openFile(file.name, file.bytes, { ...file.choices, ...choices, roles });
-  return again instanceof Refusal ? file : again;
+  return again instanceof Unreadable ? file : again;
 }

@@ -1,10 +1,10 @@
 import type { Flaw, Source } from '@/domain/imports/reading';
-import { MOST_MEGABYTES, MOST_RECORDS, type RefusalCause } from '@/domain/imports/refusal';
+import { MOST_MEGABYTES, MOST_RECORDS, type UnreadableCause } from '@/domain/imports/unreadable';
 import type { Question } from '@/domain/imports/sheet/layout';
 import type { Role } from '@/domain/imports/sheet/roles';
 import { counted, format } from './format';
 
-const refusals: Record<RefusalCause, (row: number) => string> = {
+const refusals: Record<UnreadableCause, (row: number) => string> = {
   tooBig: () =>
     `The file is over ${MOST_MEGABYTES} MB, the most that can be imported. Split it, or export a shorter period.`,
   tooMany: () =>

@@ -1,4 +1,4 @@
-import { MOST_MEGABYTES, MOST_RECORDS } from '@/domain/imports/refusal';
+import { MOST_MEGABYTES, MOST_RECORDS } from '@/domain/imports/unreadable';
 import type { Dictionary } from '../dictionary';
 import { counted, format } from './format';
 

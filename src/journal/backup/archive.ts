@@ -3,6 +3,7 @@ import type { SqlDriver } from '@/db/driver';
 import type { ByteSink, ByteSource } from '@/platform/files/FileStore';
 import type { World } from '../journal';
 import { PICTURES_IN_USE } from '../photos/pictureFiles';
+import { fewAtATime } from './fewAtATime';
 import { APP, limits, MANIFEST, readManifest, type ListedFile, type Manifest } from './manifest';
 import { Refusal } from './refusal';
 import { readZip, writeZip } from './zip';
@@ -18,7 +19,7 @@ export async function contentsOf(driver: SqlDriver): Promise<Contents> {
   return { dump: await dump(driver), pictures };
 }
 
-/** Writes the rows and those of the pictures that are `included`. Only one picture is in memory at a time. */
+/** Writes the rows and those of the pictures that are `included`. Only a few pictures are in memory at a time. */
 export async function writeArchive(
   world: World,
   write: ByteSink['write'],
@@ -30,8 +31,9 @@ export async function writeArchive(
   const zip = writeZip(write, createdAt);
   async function add(path: string, bytes: Uint8Array): Promise<ListedFile> {
     advance?.(bytes.length);
+    const sha256 = await world.sha256(bytes);
     await zip.add(path, bytes);
-    return { path, size: bytes.length, sha256: await world.sha256(bytes) };
+    return { path, size: bytes.length, sha256 };
   }
   const held = new Set(included);
   const manifest: Manifest = {
@@ -50,8 +52,9 @@ export async function writeArchive(
       );
     manifest.tables.push({ ...table, parts });
   }
-  for (const path of included)
-    manifest.pictures.push(await add(path, await world.files.read(path)));
+  manifest.pictures = await fewAtATime(included, async (path) =>
+    add(path, await world.files.read(path)),
+  );
   await zip.add(MANIFEST, new TextEncoder().encode(JSON.stringify(manifest)));
   await zip.close();
 }
@@ -72,20 +75,21 @@ function parsed(bytes: Uint8Array): unknown {
 
 /** Reads only the directory and the manifest. A backup that was unzipped and zipped again may lie in a folder. */
 export async function openArchive(world: World, source: ByteSource): Promise<Archive> {
-  const files = await readZip(source);
+  const isManifest = (path: string): boolean => path.split('/').pop() === MANIFEST;
+  const files = await readZip(source, isManifest);
   const paths = [...files.keys()];
   const escaping = paths.find((path) => /^\/|(^|\/)\.\.\//.test(path));
   if (escaping) throw new Refusal('badPath', escaping);
-  const manifestPath = paths.find((path) => path.split('/').pop() === MANIFEST) ?? '';
+  const manifestPath = paths.find(isManifest) ?? '';
   const listing = files.get(manifestPath);
   if (!listing) throw new Refusal('notBackup');
   if (listing.size > limits.fileBytes) throw new Refusal('tooLarge');
   const folder = manifestPath.slice(0, -MANIFEST.length);
   return {
-    manifest: readManifest(parsed(await listing.read(true))),
+    manifest: readManifest(parsed(await listing.read())),
     async read({ path, size, sha256 }) {
       const file = files.get(folder + path);
-      const bytes = file?.size === size && (await file.read(false));
+      const bytes = file?.size === size && (await file.read());
       if (!bytes || (await world.sha256(bytes)) !== sha256) throw new Refusal('damaged', path);
       return bytes;
     },

@@ -43,7 +43,8 @@ async function exported(journal) {
 /** Unzips, lets `change` at the files, and zips again compressed, as ordinary tools do. */
 async function rezipped(bytes, change) {
   const files = {};
-  for (const [path, file] of await readZip(sourceOf(bytes))) files[path] = await file.read(true);
+  for (const [path, file] of await readZip(sourceOf(bytes), () => true))
+    files[path] = await file.read();
   const zip = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false });
   for (const [path, content] of Object.entries(change(files)))
     await zip.add(path, new Uint8ArrayReader(content));
@@ -138,6 +139,42 @@ test.each([
   const before = await allRows(journal);
   await expect(restoreBytes(journal, await file())).rejects.toMatchObject({ why });
   expect(await allRows(journal)).toEqual(before);
+});
+
+test.each([
+  ['games.kind', `update games set kind = 'pinball'`],
+  ['sessions.day', `update sessions set day = '12.03.2026'`],
+  ['sessions.active_ms', `update sessions set active_ms = 'an hour'`],
+  ['sessions.mood', `update sessions set mood = 9`],
+  ['sessions.pauses', `update sessions set pauses = '{}'`],
+  ['creatures.species_id', `update creatures set species_id = 'yeti' where rowid = 1`],
+  ['photos.thumb_path', `update photos set thumb_path = 'database.txt'`],
+  ['meals.flavours', `update meals set flavours = '['`],
+  ['settings.language', `update settings set value = '"fr"' where key = 'language'`],
+  ['game_tags', `PRAGMA foreign_keys = OFF; update game_tags set game_id = 'gone'`],
+])('a whole backup with a wrong value in %s is refused by that name', async (detail, edit) => {
+  const [edited, journal] = [await testJournal(), await testJournal()];
+  await restoreBytes(edited, backup);
+  await edited.database.alone((driver) => driver.exec(edit));
+  const before = await allRows(journal);
+  await expect(restoreBytes(journal, await exported(edited))).rejects.toMatchObject({
+    why: 'damaged',
+    detail,
+  });
+  expect(await allRows(journal)).toEqual(before);
+});
+
+test('a picture with the same name and other bytes is kept, and Undo shows it again', async () => {
+  const journal = await testJournal();
+  await restoreBytes(journal, backup);
+  await discardTimer(journal);
+  const shown = async () => journal.files.read((await allRows(journal)).photos[0].path);
+  const [whole, retouched] = [await shown(), Uint8Array.of(1, 2, 3)];
+  await journal.files.write(original.rows.photos[0].path, retouched);
+  const undo = await restoreBytes(journal, backup);
+  expect([...(await shown())]).toEqual([...whole]);
+  await undoRestore(journal, undo);
+  expect([...(await shown())]).toEqual([...retouched]);
 });
 
 test('a running timer, too little space and Cancel each stop a restore before anything changes', async () => {
@@ -260,10 +297,9 @@ test('the journal from before a run of restores can be had back for a month', as
 test('an older format goes through the later migrations as it is restored', async () => {
   const older = await (await fullJournal()).database.alone(dump);
   const driver = nodeDriver();
-  await load(driver, older, [
-    ...migrations,
-    `alter table games add column shelf text default 'top'`,
-  ]);
+  await load(driver, older, {
+    scripts: [...migrations, `alter table games add column shelf text default 'top'`],
+  });
   expect(await driver.query('select distinct shelf from games', [])).toEqual([['top']]);
 });
 

@@ -2,6 +2,7 @@ import type { Journal } from '../journal';
 import { putSettings } from '../settings/settings';
 import { tally } from '../tallies/tally';
 import { contentsOf, openArchive, writeArchive } from './archive';
+import { fewAtATime } from './fewAtATime';
 import { bytesOf, partsOf } from './manifest';
 import { progressOver, Refusal, type Watcher } from './refusal';
 
@@ -16,11 +17,11 @@ export async function exportBackup(
 ): Promise<number> {
   const { files } = journal;
   const contents = await journal.database.alone(contentsOf);
-  const present: { path: string; size: number }[] = [];
-  for (const picture of contents.pictures) {
-    const size = await files.size(picture);
-    if (size !== null) present.push({ path: picture, size });
-  }
+  const sizes = await fewAtATime(contents.pictures, files.size);
+  const present = contents.pictures.flatMap((picture, at) => {
+    const size = sizes[at] ?? null;
+    return size === null ? [] : [{ path: picture, size }];
+  });
   const total =
     bytesOf(present) +
     bytesOf(
@@ -42,8 +43,9 @@ export async function exportBackup(
     });
     await sink.close();
     const { manifest, read } = await openArchive(journal, await files.source(path));
-    for (const file of [...partsOf(manifest), ...manifest.pictures])
-      advance((await read(file)).length);
+    await fewAtATime([...partsOf(manifest), ...manifest.pictures], async (file) =>
+      advance((await read(file)).length),
+    );
     return manifest.picturesLeftOut.length;
   } catch (error) {
     await files.remove(path).catch(() => undefined);

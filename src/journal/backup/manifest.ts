@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { migrations } from '@/db/migrate';
+import { PICTURE_PATH } from '@/domain/photos/picture';
 import { Refusal } from './refusal';
 
 export const MANIFEST = 'manifest.json';
@@ -9,7 +10,6 @@ const MB = 1024 * 1024;
 export const limits = { fileBytes: 64 * MB, tableBytes: 512 * MB, files: 200_000 };
 
 const TABLE_PATH = /^tables\/\w+-\d+\.json$/;
-const PICTURE_PATH = /^(pictures|covers)\/[\w-][\w.-]*$/;
 
 const count = z.int().check(z.nonnegative());
 const file = z.object({ path: z.string(), size: count, sha256: z.string() });

@@ -35,8 +35,8 @@ test("zips are written and read with only what a phone has: Expo's streams, and 
       await out.add('a.txt', Uint8Array.from(new TextEncoder().encode(text)));
       await out.close();
       const read = async (bytes) => {
-        const files = await zip.readZip({ size: bytes.length, read: async (at, length) => Uint8Array.from(bytes.slice(at, at + length)) });
-        return new TextDecoder().decode(await files.get('a.txt').read(true));
+        const files = await zip.readZip({ size: bytes.length, read: async (at, length) => Uint8Array.from(bytes.slice(at, at + length)) }, () => true);
+        return new TextDecoder().decode(await files.get('a.txt').read());
       };
       return [await read(ours) === text, await read(theirs) === text].join();
     })()`;

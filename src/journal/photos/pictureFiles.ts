@@ -16,6 +16,12 @@ export function newPicturePath(
   return `${folder}/${clock.now()}-${newId()}${ending}`;
 }
 
+/** A free name in the same folder and with the same ending. */
+export function anotherPicturePath(world: World, path: string): string {
+  const folder = pictureFolders.find((it) => path.startsWith(it)) ?? 'pictures';
+  return newPicturePath(world, folder, /\.\w+$/.exec(path)?.[0] ?? '');
+}
+
 /** Files are written before any row names them, so a crash never leaves a row without its file. */
 export async function takeInPhoto(
   world: World,

@@ -6,7 +6,7 @@ import { MINUTE } from '../../time/clock';
 import { ratingOf } from '../amounts';
 import { readDate } from '../dates';
 import { madeId, numbering, type OutsideGame, type OutsidePlay, type Reading } from '../reading';
-import { Refusal } from '../refusal';
+import { Unreadable } from '../unreadable';
 
 // Almost any field can be missing or of another type, and one such must not cost the whole record.
 const text = z.union([z.string().trim(), z.number().transform(String)]).catch('');
@@ -88,10 +88,10 @@ function parse(json: string): z.infer<typeof file> {
   try {
     value = JSON.parse(json);
   } catch {
-    throw new Refusal('brokenJson');
+    throw new Unreadable('brokenJson');
   }
   const { data } = file.safeParse(value);
-  if (!data) throw new Refusal('unknown');
+  if (!data) throw new Unreadable('unknown');
   return data;
 }
 

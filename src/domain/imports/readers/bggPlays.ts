@@ -5,7 +5,7 @@ import { fold } from '../../text/fold';
 import { MINUTE } from '../../time/clock';
 import { readDate } from '../dates';
 import { madeId, numbering, type OutsideGame, type OutsidePlayer, type Reading } from '../reading';
-import { MOST_RECORDS, Refusal } from '../refusal';
+import { MOST_RECORDS, Unreadable } from '../unreadable';
 import { isGuest, kindWords, meaning } from '../words';
 
 const text = z.string().trim().catch('');
@@ -43,7 +43,7 @@ function parse(xml: string): z.infer<typeof pages> {
   const body = `<file>${lines}${xml.slice(start).replace(/<\?xml[^<>]*>/g, '')}</file>`;
   const valid = XMLValidator.validate(body);
   if (valid !== true || /<!DOCTYPE/i.test(body))
-    throw new Refusal('brokenXml', valid === true ? 0 : valid.err.line);
+    throw new Unreadable('brokenXml', valid === true ? 0 : valid.err.line);
   return pages.catch([]).parse((parser.parse(body) as { file: { plays: unknown } }).file.plays);
 }
 
@@ -68,7 +68,7 @@ export function readBggPlays(xml: string): Reading {
   const file = parse(xml);
   const records = file.flatMap((page) => page.play).map((record) => play.safeParse(record).data);
   if (records.reduce((sum, it) => sum + (it?.quantity || 1), 0) > MOST_RECORDS)
-    throw new Refusal('tooMany');
+    throw new Unreadable('tooMany');
   const accounts = accountsByName(records.flatMap((it) => it?.players.player ?? []));
   const games = new Map<string, OutsideGame>();
   const players = new Map<string, OutsidePlayer>();

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { RowFlaw } from '../reading';
-import { MOST_RECORDS, Refusal } from '../refusal';
+import { MOST_RECORDS, Unreadable } from '../unreadable';
 import { readDate } from '../dates';
 import { roleOfHeading } from './roles';
 
@@ -52,7 +52,7 @@ function findHeadings(text: string): { delimiter: string; at: number | null } {
     return { delimiter, at, score, even };
   });
   const [best] = tries.sort((a, b) => b.score - a.score || b.even - a.even);
-  if (!best || (best.score === 0 && best.even < 2)) throw new Refusal('unknown');
+  if (!best || (best.score === 0 && best.even < 2)) throw new Unreadable('unknown');
   return best;
 }
 
@@ -73,9 +73,9 @@ export function readGrid(text: string): Grid {
   const top = at === null ? [] : unwrapped(parsed[at]!, delimiter);
   const data = top.length === 1 ? parsed : parsed.map((cells) => unwrapped(cells, delimiter));
   // A stray quotation mark swallows the rows after it.
-  if (errors[0]) throw new Refusal('brokenQuotes', (errors[0].row ?? 0) + 1);
+  if (errors[0]) throw new Unreadable('brokenQuotes', (errors[0].row ?? 0) + 1);
   const width = data.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-  if (width > MOST_COLUMNS) throw new Refusal('unknown');
+  if (width > MOST_COLUMNS) throw new Unreadable('unknown');
   const headings =
     at === null ? Array<string>(width).fill('') : data[at]!.map((cell) => cell.trim());
   const grid: Grid = { headings, rows: [], flaws: [] };
@@ -89,6 +89,6 @@ export function readGrid(text: string): Grid {
       grid.flaws.push({ row: index + 1, flaw: 'extraCells', text: cells.join(delimiter) });
     } else grid.rows.push({ number: index + 1, cells });
   }
-  if (grid.rows.length > MOST_RECORDS) throw new Refusal('tooMany');
+  if (grid.rows.length > MOST_RECORDS) throw new Unreadable('tooMany');
   return grid;
 }

@@ -2,7 +2,7 @@ export const MOST_MEGABYTES = 32;
 export const MOST_BYTES = MOST_MEGABYTES * 2 ** 20;
 export const MOST_RECORDS = 100_000;
 
-export type RefusalCause =
+export type UnreadableCause =
   | 'tooBig'
   | 'tooMany'
   | 'empty'
@@ -14,9 +14,9 @@ export type RefusalCause =
   | 'brokenQuotes';
 
 /** Thrown by a reader for a file that cannot be imported at all. */
-export class Refusal extends Error {
+export class Unreadable extends Error {
   constructor(
-    readonly why: RefusalCause,
+    readonly why: UnreadableCause,
     /** The line or row at fault, where one is known. */
     readonly row = 0,
   ) {
