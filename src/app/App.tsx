@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SampleContext } from '@/features/shell/sample';
 import { DictionaryContext } from '@/i18n/useT';
@@ -20,7 +20,7 @@ function Started({ state, onRetry }: { state: StartUp; onRetry: () => void }): R
     <ErrorBoundary fallbackRender={({ error }) => <CannotOpen error={error} onRetry={onRetry} />}>
       <JournalProvider journal={state.journal}>
         <ChosenLanguage>
-          <Navigation firstTab={state.firstTab} />
+          <Navigation finishing={state.stage === 'ready' && state.finishing} />
         </ChosenLanguage>
       </JournalProvider>
     </ErrorBoundary>
@@ -38,16 +38,22 @@ export function App({ open = openJournal }: { open?: OpenJournal }): ReactNode {
     <SafeAreaProvider style={styles.app}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={styles.app}>
-        {state && (
-          <DictionaryContext value={state.dictionary}>
-            <SampleContext value={{ shown, show }}>
-              <Started state={state} onRetry={() => show(false)} />
-            </SampleContext>
-          </DictionaryContext>
-        )}
+        {/* A view of its own, so that what floats at its foot rises with the keyboard. */}
+        <View style={[styles.app, state?.stage === 'opening' && styles.unseen]}>
+          {state && (
+            <DictionaryContext value={state.dictionary}>
+              <SampleContext value={{ shown, show }}>
+                <Started state={state} onRetry={() => show(false)} />
+              </SampleContext>
+            </DictionaryContext>
+          )}
+        </View>
       </KeyboardAvoidingView>
     </SafeAreaProvider>
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colours.ground } });
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: colours.ground },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+});

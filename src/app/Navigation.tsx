@@ -1,11 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  CommonActions,
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { stackOf, tabs, type Tab } from '@/features/shell/routes';
-import { useT } from '@/i18n/useT';
 import { colours, sizes } from '@/ui/tokens';
 import { linking } from './linking';
 import { Overlays } from './Overlays';
@@ -44,8 +51,15 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
   );
 }
 
-export function Navigation({ firstTab }: { firstTab: Tab }): ReactNode {
-  const { appName } = useT().common;
+/** With `finishing`, a session waits on its form, and a launch without a link returns to it. */
+export function Navigation({ finishing }: { finishing: boolean }): ReactNode {
+  const root = useNavigationContainerRef<ParamListBase>();
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    if (ready && finishing && root.getCurrentRoute()?.path === undefined)
+      root.dispatch(CommonActions.navigate(stackOf('play')));
+  }, [root, ready, finishing]);
+  const insets = useSafeAreaInsets();
   const side = useWindowDimensions().width >= sizes.desk;
   useEffect(() => {
     // A screen that cannot be loaded now says so when it is opened.
@@ -57,19 +71,20 @@ export function Navigation({ firstTab }: { firstTab: Tab }): ReactNode {
   }, []);
   return (
     <NavigationContainer
+      ref={root}
+      onReady={() => setReady(true)}
       theme={theme}
       linking={linking}
-      documentTitle={{
-        formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName),
-      }}
+      documentTitle={{ enabled: false }}
     >
       <Overlays>
         <Tabs.Navigator
-          initialRouteName={stackOf(firstTab)}
           screenOptions={{
             headerShown: false,
             popToTopOnBlur: true,
             tabBarPosition: side ? 'left' : 'bottom',
+            // Tabs along the bottom keep the screens clear of the system's bar. Those at the side do not.
+            sceneStyle: side && { paddingBottom: insets.bottom, paddingRight: insets.right },
           }}
           tabBar={(props) => <TabBar {...props} side={side} />}
         >

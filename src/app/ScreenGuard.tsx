@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQueryErrorResetBoundary } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient, useQueryErrorResetBoundary, type Query } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { causeOf } from '@/features/shell/causeOf';
 import { Screen } from '@/features/shell/Screen';
-import { ScreenFocus } from '@/features/shell/screenFocus';
+import { ScreenFocus, type Focus } from '@/features/shell/screenFocus';
 import { useGo } from '@/features/shell/useGo';
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
@@ -28,13 +28,36 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** Around every screen: a crash stays inside it, and it knows when it is covered. */
+/** A read that is out of date, or that a covered screen has not yet been allowed to make. */
+const isDue = ({ state }: Query): boolean => state.isInvalidated || state.status === 'pending';
+
+/** Around every screen: a crash stays inside it, and it reads again what changed while it was covered. */
 export function ScreenGuard({ children }: { children: ReactNode }): ReactNode {
-  const focused = useIsFocused();
+  const navigation = useNavigation();
+  const client = useQueryClient();
   const { reset } = useQueryErrorResetBoundary();
+  const focus = useMemo(
+    (): Focus => ({
+      isShown: () => navigation.isFocused(),
+      onChange(listener) {
+        const stops = (['focus', 'blur'] as const).map((it) =>
+          navigation.addListener(it, listener),
+        );
+        return () => stops.forEach((stop) => stop());
+      },
+    }),
+    [navigation],
+  );
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        void client.refetchQueries({ type: 'active', predicate: isDue }, { cancelRefetch: false });
+      }),
+    [navigation, client],
+  );
   return (
-    <ScreenFocus value={focused}>
-      <ErrorBoundary FallbackComponent={Crashed} onReset={reset} resetKeys={[focused]}>
+    <ScreenFocus value={focus}>
+      <ErrorBoundary FallbackComponent={Crashed} onReset={reset} resetKeys={[useIsFocused()]}>
         {children}
       </ErrorBoundary>
     </ScreenFocus>

@@ -4,7 +4,7 @@ import { openJournal } from './openJournal';
 
 /** The background task: what a launch would do anyway, and before Android forgets its usage log. */
 export async function catchUp(): Promise<void> {
-  const journal = await openJournal(() => undefined);
+  const journal = await openJournal();
   const usage = openUsageSource();
   if (usage) await refreshStretches(journal, usage);
 }

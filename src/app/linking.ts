@@ -19,7 +19,7 @@ export const linking: LinkingOptions<ParamListBase> = {
     const route = getStateFromPath(path, flat)?.routes.at(-1);
     const tab = route && tabs.find((it) => route.name in links[it]);
     if (!route || !tab) return undefined;
-    const opened = { name: route.name, params: route.params };
+    const opened = { name: route.name, params: route.params, path };
     const routes = route.name === tab ? [opened] : [{ name: tab }, opened];
     return { routes: [{ name: stackOf(tab), state: { index: routes.length - 1, routes } }] };
   },

@@ -1,6 +1,6 @@
-import { openDatabase } from '@/db/database';
+import { databaseBehind, openDatabase } from '@/db/database';
 import type { SqlDriver } from '@/db/driver';
-import { formatVersion, migrations } from '@/db/migrate';
+import { formatVersion, migrate, migrations } from '@/db/migrate';
 import { isStorageFull } from '@/features/shell/causeOf';
 import type { Archive } from '@/journal/backup/archive';
 import type { Watcher } from '@/journal/backup/refusal';
@@ -45,33 +45,43 @@ async function snapshotBeforeUpdate(world: World, driver: SqlDriver): Promise<vo
   await takeSnapshot(world, await contentsOf(driver), 'update');
 }
 
-async function connect(onElsewhere: () => void): Promise<Journal> {
-  const world = deviceWorld();
+async function connect(world: World, onElsewhere: () => void): Promise<SqlDriver> {
   const driver = await openSqlite(() => databaseName(world), onElsewhere);
   try {
     await snapshotBeforeUpdate(world, driver);
-    const journal = createJournal(await openDatabase(driver), world);
+    await migrate(driver);
     void scheduleBackgroundWork();
-    return journal;
+    return driver;
   } catch (error) {
     await driver.close();
     throw error;
   }
 }
 
-let connection: Promise<Journal> | null = null;
+let shared: Journal | null = null;
 
-/**
- * The device's journal, caught up with the clock. If it cannot be opened it is left as it is.
- * The screens and the background task share it, so that their writes stand in one queue.
- */
-export async function openJournal(onElsewhere: () => void): Promise<Journal> {
-  connection ??= connect(onElsewhere).catch((error: unknown) => {
-    connection = null;
-    throw error;
-  });
-  const journal = await connection;
-  await upkeep(journal).catch((error: unknown) => {
+/** The screens and the background task share it, so that their writes stand in one queue. */
+function deviceJournal(onElsewhere: () => void): Journal {
+  if (shared) return shared;
+  const world = deviceWorld();
+  const opening = connect(world, onElsewhere);
+  opening.catch(() => (shared = null));
+  return (shared = createJournal(databaseBehind(opening), world));
+}
+
+export interface OpeningNews {
+  /** Another tab holds the journal, which opens once that one closes. */
+  elsewhere?: () => void;
+  /** The journal can be asked already, and will answer once it is open and caught up. */
+  begun?: (journal: Journal) => void;
+}
+
+/** The device's journal, caught up with the clock. If it cannot be opened it is left as it is. */
+export async function openJournal(news: OpeningNews = {}): Promise<Journal> {
+  const journal = deviceJournal(() => news.elsewhere?.());
+  const caughtUp = upkeep(journal);
+  news.begun?.(journal);
+  await caughtUp.catch((error: unknown) => {
     // A full disk stops only writing. The journal can still be read and exported.
     if (!isStorageFull(error)) throw error;
   });
@@ -85,15 +95,10 @@ export async function recoverJournal(
   watcher: Watcher,
 ): Promise<void> {
   const { restoreAnew } = await import('@/journal/backup');
-  await connection
-    ?.then(({ database }) => database.alone((driver) => driver.close()))
-    .catch(() => undefined);
-  connection = null;
+  await shared?.database.alone((driver) => driver.close()).catch(() => undefined);
+  shared = null;
   const name = `journal-${world.clock.now()}.db`;
-  const driver = await openSqlite(
-    async () => name,
-    () => undefined,
-  );
+  const driver = await openSqlite(async () => name);
   try {
     await restoreAnew(world, driver, archive, watcher).finally(driver.close);
   } catch (error) {
@@ -104,11 +109,11 @@ export async function recoverJournal(
 }
 
 /** A made-up journal in memory, with files of its own. It never touches the device's. */
-export async function openSample(onElsewhere: () => void): Promise<Journal> {
+export async function openSample(): Promise<Journal> {
   const { fillJournal, SAMPLE } = await import('@/journal/sample/fillJournal');
-  const { language } = await getSettings(await openJournal(onElsewhere));
+  const { language } = await getSettings(await openJournal());
   const journal = createJournal(
-    await openDatabase(await openSqlite(async () => ':memory:', onElsewhere)),
+    await openDatabase(await openSqlite(async () => ':memory:')),
     deviceWorld('sample'),
   );
   await upkeep(journal);

@@ -1,28 +1,37 @@
-import { useEffect, useState } from 'react';
-import type { Tab } from '@/features/shell/routes';
+import { startTransition, useLayoutEffect, useState } from 'react';
 import { loadDictionary, type Dictionary } from '@/i18n/dictionary';
 import type { Journal } from '@/journal/journal';
 import { getSettings } from '@/journal/settings/settings';
 import { getTimer } from '@/journal/timer/storedTimer';
 import { deviceLanguage } from '@/platform/system';
 import { loadFonts } from '@/ui/fonts';
+import type { OpeningNews } from './openJournal';
 
-export type OpenJournal = (onElsewhere: () => void) => Promise<Journal>;
+export type OpenJournal = (news: OpeningNews) => Promise<Journal>;
 
 export type StartUp = { dictionary: Dictionary } & (
   | { stage: 'elsewhere' }
   | { stage: 'failed'; error: unknown }
-  | { stage: 'ready'; journal: Journal; firstTab: Tab }
+  // The screens are built, unseen, while the journal opens.
+  | { stage: 'opening'; journal: Journal }
+  | { stage: 'ready'; journal: Journal; finishing: boolean }
 );
 
 async function start(open: OpenJournal, report: (state: StartUp) => void): Promise<void> {
   // The system's font will do if ours cannot be loaded.
   const fonts = loadFonts().catch(() => undefined);
   const deviceDictionary = loadDictionary(deviceLanguage());
-  const elsewhere = (): void =>
-    void deviceDictionary.then((dictionary) => report({ stage: 'elsewhere', dictionary }));
+  const news: OpeningNews = {
+    elsewhere: () =>
+      void deviceDictionary.then((dictionary) => report({ stage: 'elsewhere', dictionary })),
+    // A transition is drawn in slices, between which the opening takes its next steps.
+    begun: (journal) =>
+      void deviceDictionary.then((dictionary) =>
+        startTransition(() => report({ stage: 'opening', journal, dictionary })),
+      ),
+  };
   try {
-    const journal = await open(elsewhere);
+    const journal = await open(news);
     const [{ language }, timer] = await Promise.all([getSettings(journal), getTimer(journal)]);
     const [dictionary] = await Promise.all([
       language ? loadDictionary(language) : deviceDictionary,
@@ -33,7 +42,7 @@ async function start(open: OpenJournal, report: (state: StartUp) => void): Promi
       stage: 'ready',
       journal,
       dictionary,
-      firstTab: timer?.finishedAt ? 'play' : 'tavern',
+      finishing: Boolean(timer?.finishedAt),
     });
   } catch (error) {
     report({ stage: 'failed', error, dictionary: await deviceDictionary });
@@ -44,7 +53,7 @@ async function start(open: OpenJournal, report: (state: StartUp) => void): Promi
 export function useStartUp(open: OpenJournal): [StartUp | null, () => void] {
   const [state, setState] = useState<StartUp | null>(null);
   const [attempt, setAttempt] = useState(0);
-  useEffect(() => void start(open, setState), [open, attempt]);
+  useLayoutEffect(() => void start(open, setState), [open, attempt]);
   const again = (): void => {
     setState(null);
     setAttempt(attempt + 1);

@@ -28,11 +28,12 @@ function overDrizzle(query: SqlDriver['query']): Db {
   );
 }
 
-export async function openDatabase(driver: SqlDriver): Promise<Database> {
-  await migrate(driver);
-  const enqueue = createQueue();
+/** Usable at once: statements wait their turn behind the opening, and fail if that does. */
+export function databaseBehind(opening: Promise<SqlDriver>): Database {
+  const queue = createQueue();
+  const enqueue: Database['alone'] = (job) => queue(async () => job(await opening));
 
-  let current: { wrote: boolean } | null = null;
+  let current: { driver: SqlDriver; wrote: boolean } | null = null;
   const statements = createQueue();
   const tx = overDrizzle((sql, params) => {
     const asked = current;
@@ -40,17 +41,17 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
       // A statement that a failed command left behind must not run on its own.
       if (asked === null || asked !== current) throw new Error('The transaction has ended');
       asked.wrote ||= !/^\s*select/i.test(sql);
-      return driver.query(sql, params);
+      return asked.driver.query(sql, params);
     });
   });
 
   return {
-    db: overDrizzle((sql, params) => enqueue(() => driver.query(sql, params))),
-    alone: (work) => enqueue(() => work(driver)),
+    db: overDrizzle((sql, params) => enqueue((driver) => driver.query(sql, params))),
+    alone: enqueue,
     transaction: (work) =>
-      enqueue(() =>
+      enqueue((driver) =>
         inTransaction(driver, async () => {
-          const state = { wrote: false };
+          const state = { driver, wrote: false };
           current = state;
           try {
             return { result: await work(tx), wrote: state.wrote };
@@ -61,4 +62,9 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
         }),
       ),
   };
+}
+
+export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  await migrate(driver);
+  return databaseBehind(Promise.resolve(driver));
 }

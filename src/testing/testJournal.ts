@@ -1,9 +1,10 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash, randomInt, randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { openDatabase } from '@/db/database';
 import type { SqlDriver } from '@/db/driver';
+import { idSource } from '@/domain/ids';
 import type { SessionDraft } from '@/domain/sessions/draft';
 import { timingFrom } from '@/domain/sessions/timing';
 import { MINUTE } from '@/domain/time/clock';
@@ -41,7 +42,7 @@ export async function testJournal({
   const generator = xoroshiro128plus(seed);
   const journal = createJournal(await openDatabase(driver ?? nodeDriver()), {
     clock,
-    newId: () => randomUUID(),
+    newId: idSource(clock, randomInt(2 ** 32)),
     sha256: async (bytes) => hash('sha256', bytes),
     random: () => generator.next() >>> 0,
     files: files ?? nodeFileStore(join(tmpdir(), 'game-session-diary-tests', randomUUID())),

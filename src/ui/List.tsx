@@ -33,7 +33,10 @@ export function List<T>({ pages, row, header, empty, flush, ...props }: ListProp
       ListEmptyComponent={pages.items ? <>{empty}</> : <Loading />}
       ItemSeparatorComponent={Divider}
       onEndReached={pages.more}
-      onEndReachedThreshold={1.5}
+      onEndReachedThreshold={1}
+      drawDistance={250}
+      // By default the first screenful is drawn two rows at a time, with a layout after each two.
+      overrideProps={{ initialDrawBatchSize: 12 }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

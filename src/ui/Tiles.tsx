@@ -1,18 +1,15 @@
-import { Children, useState, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { sizes, space } from './tokens';
+import { sizes } from './tokens';
+import { useColumnWidth } from './useColumnWidth';
 
 /** Equal cells, as many to a row as are at least `least` points wide. */
 export function Tiles({ least, children }: { least: number; children: ReactNode }): ReactNode {
-  const window = useWindowDimensions();
-  const [measured, setMeasured] = useState(0);
-  const width = measured || Math.min(window.width, sizes.column) - 2 * space.m;
-  const columns = Math.max(1, Math.floor(width / (least * Math.max(1, window.fontScale))));
+  const { fontScale } = useWindowDimensions();
+  const [width, measure] = useColumnWidth();
+  const columns = Math.max(1, Math.floor(width / (least * Math.max(1, fontScale))));
   return (
-    <View
-      style={{ flexDirection: 'row', flexWrap: 'wrap' }}
-      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
-    >
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap' }} onLayout={measure}>
       {Children.map(
         children,
         (child) =>

@@ -3,11 +3,14 @@ import { gridSize, type Grid } from '../pixels';
 import { numberGrid } from './digits';
 import { DIE_SIZE, dieShapes, type Facet } from './shapes';
 
-function covers([, ...corners]: Facet, x: number, y: number): boolean {
+/** A facet's corners follow its tone. */
+function covers(corners: Facet, x: number, y: number): boolean {
   let inside = false;
-  for (let a = 0, b = corners.length - 2; a < corners.length; b = a, a += 2) {
-    const [ax, ay, bx, by] = [corners[a]!, corners[a + 1]!, corners[b]!, corners[b + 1]!];
-    if (ay > y !== by > y && x < ax + ((bx - ax) * (y - ay)) / (by - ay)) inside = !inside;
+  for (let a = 1, b = corners.length - 2; a < corners.length; b = a, a += 2) {
+    const ay = corners[a + 1]!;
+    const by = corners[b + 1]!;
+    if (ay > y === by > y) continue;
+    if (x < corners[a]! + ((corners[b]! - corners[a]!) * (y - ay)) / (by - ay)) inside = !inside;
   }
   return inside;
 }

@@ -1,5 +1,5 @@
 import { drawBar, drawClutter, lanternAt } from './bar';
-import { Canvas, ovalRows, type Drawing } from './canvas';
+import { Canvas, ovalRows, type Drawing, type Point } from './canvas';
 import { drawCarpets, drawFloor, drawFurniture, drawOuterWalls } from './floor';
 import { drawFurnishings, type Decor } from './furnishings';
 import { drawHearth } from './hearth';
@@ -62,8 +62,8 @@ function lightWalls(canvas: Canvas, layout: RoomLayout): void {
   drawDusk(canvas, layout, Math.round(width * 0.74), 140);
 }
 
-/** Everything in the room that never moves. */
-export function drawRoom(layout: RoomLayout, decor: Decor): Drawing {
+/** Everything in the room that never moves, with a shadow for each of the `feet` that stand in it. */
+export function drawRoom(layout: RoomLayout, decor: Decor, feet: readonly Point[] = []): Drawing {
   const canvas = new Canvas();
   drawFloor(canvas, layout);
   drawCarpets(canvas, layout);
@@ -76,5 +76,7 @@ export function drawRoom(layout: RoomLayout, decor: Decor): Drawing {
   lightWalls(canvas, layout);
   drawFurnishings(canvas, layout, decor);
   drawFurniture(canvas, layout);
+  canvas.layer();
+  for (const { x, y } of feet) canvas.oval(washes.shadow, x, y - 1, 12, 3);
   return canvas.drawing();
 }

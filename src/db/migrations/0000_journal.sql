@@ -153,7 +153,7 @@ CREATE TABLE `seats` (
 	FOREIGN KEY (`player_id`) REFERENCES `players`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `seats_by_player` ON `seats` (`player_id`,`session_id`);--> statement-breakpoint
+CREATE INDEX `seats_by_player` ON `seats` (`player_id`,`session_id`,`winner`,`team`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`game_id` text NOT NULL,
@@ -183,7 +183,7 @@ CREATE TABLE `sessions` (
 	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`started_at`,`left_out`,`active_ms`,`game_id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`started_at`,`left_out`,`active_ms`,`game_id`,`mode`,`outcome`,`played`,`mood`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_game` ON `sessions` (`game_id`,`day`,`started_at`,`left_out`,`active_ms`);--> statement-breakpoint
 CREATE TABLE `timer` (
 	`id` integer PRIMARY KEY NOT NULL,

@@ -55,6 +55,11 @@ export const sessions = sqliteTable(
       table.leftOut,
       table.activeMs,
       table.gameId,
+      table.mode,
+      table.outcome,
+      table.played,
+      table.mood,
+      table.id,
     ),
     index('sessions_by_game').on(
       table.gameId,
@@ -83,7 +88,7 @@ export const seats = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.position] }),
-    index('seats_by_player').on(table.playerId, table.sessionId),
+    index('seats_by_player').on(table.playerId, table.sessionId, table.winner, table.team),
   ],
 );
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { SPRITE_SIZE } from '@/art/creatures';
 import { drawFire, FIRE_FRAMES, fireBox } from '@/art/room/hearth';
@@ -20,6 +20,7 @@ const room = layOutRoom({
   legroom: 0,
   residents: 0,
 });
+const drawing = drawRoom(room, {});
 const top = room.floorTop - 32;
 const fire = { ...fireBox(room), y: fireBox(room).y - top };
 const figure = boxAt(
@@ -29,7 +30,6 @@ const figure = boxAt(
 
 /** A close view of one creature in front of the hearth. */
 export function Fireside(sprite: Omit<CreatureSpriteProps, 'scale'>): ReactNode {
-  const [drawing] = useState(() => drawRoom(room, {}));
   const pixel = PixelRatio.roundToNearestPixel(SCALE);
   return (
     <View style={styles.frame}>

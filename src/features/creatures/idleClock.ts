@@ -1,7 +1,7 @@
-import { useSyncExternalStore } from 'react';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { AppState, type NativeEventSubscription } from 'react-native';
 import { useReducedMotion } from '@/ui/useReducedMotion';
-import { useScreenFocus } from '../shell/screenFocus';
+import { ScreenFocus, whileShown } from '../shell/screenFocus';
 
 const BEAT_MS = 160;
 
@@ -33,14 +33,17 @@ function follow(listener: () => void): () => void {
   };
 }
 
-const standStill = (): (() => void) => () => undefined;
-
 /**
  * The frame to show, by the one clock that everything in the tavern moves to. The component draws
- * again only when its frame changes. Off screen and under reduced motion it is the first frame.
+ * again only when its frame changes, and never off screen. Under reduced motion it is the first frame.
  */
 export function useIdleFrame(frameAt: ((beat: number) => number) | null): number {
-  const shown = useScreenFocus();
-  const moving = !useReducedMotion() && shown && frameAt;
-  return useSyncExternalStore(moving ? follow : standStill, () => (moving ? frameAt(beat) : 0));
+  const focus = use(ScreenFocus);
+  const moving = !useReducedMotion() && frameAt;
+  const still = !moving;
+  const subscribe = useCallback(
+    (listener: () => void) => (still ? () => undefined : whileShown(focus, () => follow(listener))),
+    [focus, still],
+  );
+  return useSyncExternalStore(subscribe, () => (moving ? frameAt(beat) : 0));
 }

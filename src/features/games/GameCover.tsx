@@ -30,7 +30,7 @@ export function GameCover({
   return (
     <View style={[styles.box, { width: size, height: size }]}>
       {game.coverPath ? (
-        <StoredImage path={game.coverPath} style={StyleSheet.absoluteFill} />
+        <StoredImage path={game.coverPath} />
       ) : (
         <DrawnCover title={game.title} kind={game.kind} size={size} />
       )}

@@ -55,7 +55,7 @@ export function PhotoViewer<T extends { path: string }>({
             if (Math.abs(moved) > SWIPE) turn(-Math.sign(moved));
           }}
         >
-          <StoredImage path={photo.path} label={name} contentFit="contain" style={styles.fill} />
+          <StoredImage path={photo.path} label={name} whole />
         </View>
         <Inline justify="space-between" style={styles.bar}>
           <IconButton

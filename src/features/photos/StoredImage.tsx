@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
+import { Picture } from '@/ui/picture';
+import type { PictureProps } from '@/ui/picture/PictureProps';
 import { useJournal } from '../shell/useJournal';
 
-/** A picture from the file store. A missing file shows as nothing, and breaks no screen. */
+/** A picture from the file store, which fills its parent. A missing file shows as nothing, and breaks no screen. */
 export function StoredImage({
   path,
-  label,
   ...props
-}: { path: string; label?: string } & Omit<ImageProps, 'source'>): ReactNode {
+}: { path: string } & Omit<PictureProps, 'uri'>): ReactNode {
   const { files } = useJournal();
   const { data: uri } = useQuery({
     queryKey: ['picture', path],
@@ -16,13 +16,5 @@ export function StoredImage({
     staleTime: 'static',
     throwOnError: false,
   });
-  return (
-    <Image
-      {...props}
-      source={uri ? { uri } : null}
-      recyclingKey={path}
-      accessibilityLabel={label ?? ''}
-      cachePolicy="memory"
-    />
-  );
+  return <Picture {...props} uri={uri} />;
 }

@@ -19,7 +19,7 @@ export function Thumbnail({
   return (
     <Tap label={label} testID="photo" onPress={onPress} style={{ width: size }}>
       <View style={[frames.timber, styles.square]}>
-        <StoredImage path={path} style={StyleSheet.absoluteFill} />
+        <StoredImage path={path} />
       </View>
     </Tap>
   );

@@ -27,7 +27,7 @@ export function PlayerActions({ player }: { player: Player }): ReactNode {
   return (
     <Inline wrap gap="xs">
       <Button fill icon="merge" label={t.players.merge} onPress={() => setAsking('whom')} />
-      {player.seatCount === 0 ? (
+      {!player.hasHistory ? (
         <Button
           fill
           look="danger"

@@ -1,17 +1,16 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useRoute } from '@react-navigation/native';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n/useT';
-import { outOfReach } from '@/platform/page';
 import { IconButton } from '@/ui/Button';
 import { column, Inline } from '@/ui/layout';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { colours, sizes, space } from '@/ui/tokens';
 import { isTab } from './routes';
-import { useScreenFocus } from './screenFocus';
 import { useGo } from './useGo';
+import { usePageTitle } from './usePageTitle';
 
 export type Scroller = ComponentRef<typeof ScrollView>;
 
@@ -38,13 +37,11 @@ export function Screen({
 }: ScreenFrameProps): ReactNode {
   const t = useT();
   const go = useGo();
-  const navigation = useNavigation();
   const atRoot = isTab(useRoute().name);
-  const focused = useScreenFocus();
   const { top } = useSafeAreaInsets();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
   return (
-    <View {...(!focused && outOfReach)} role="main" style={styles.screen}>
+    <View role="main" style={styles.screen}>
       <View style={[styles.beam, { paddingTop: top }]}>
         <Inline gap="none" style={[column, styles.header, atRoot && styles.rootHeader]}>
           {!atRoot && (

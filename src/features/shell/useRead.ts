@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { use, useId, useMemo } from 'react';
 import type { Journal, Page } from '@/journal/journal';
 import type { Paged } from '@/ui/List';
-import { useScreenFocus } from './screenFocus';
+import { ScreenFocus } from './screenFocus';
 import { useJournal } from './useJournal';
 
 const PAGE_SIZE = 30;
@@ -30,7 +30,7 @@ export function useRead<Args extends unknown[], T>(
     queryKey: queryKey(query, args),
     queryFn: async () => query(journal, ...args),
     placeholderData: keepPreviousData,
-    subscribed: useScreenFocus(),
+    enabled: use(ScreenFocus).isShown,
   }).data;
 }
 
@@ -59,7 +59,7 @@ export function usePages<Filter, T>(query: Query<[Filter, Page], T[]>, filter: F
     initialPageParam: 0,
     getNextPageParam: (last, _, offset) => (last.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
     placeholderData: keepPreviousData,
-    subscribed: useScreenFocus(),
+    enabled: use(ScreenFocus).isShown,
   });
   return useMemo(
     () => ({

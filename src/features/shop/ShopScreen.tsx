@@ -14,6 +14,7 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { Tiles } from '@/ui/Tiles';
 import { space } from '@/ui/tokens';
+import { useFirstDrawing } from '@/ui/useFirstDrawing';
 import { CreatureSprite } from '../creatures/CreatureSprite';
 import { Plinth } from '../creatures/Plinth';
 import { PendingScreen, Screen } from '../shell/Screen';
@@ -58,6 +59,29 @@ function WareTile({ ware, onPress }: { ware: Ware; onPress: () => void }): React
   );
 }
 
+function Shelves({
+  wares,
+  onOpen,
+}: {
+  wares: Ware[];
+  onOpen: (id: CosmeticId) => void;
+}): ReactNode {
+  const t = useT();
+  const first = useFirstDrawing();
+  return prices.slice(0, first ? 1 : undefined).map((price) => (
+    <Section key={price} title={t.shop.shelves[price]}>
+      <Tiles least={96}>
+        {wares.map(
+          (ware) =>
+            ware.price === price && (
+              <WareTile key={ware.id} ware={ware} onPress={() => onOpen(ware.id)} />
+            ),
+        )}
+      </Tiles>
+    </Section>
+  ));
+}
+
 export function ShopScreen(): ReactNode {
   const t = useT();
   const { date } = dayParts(useToday());
@@ -73,18 +97,7 @@ export function ShopScreen(): ReactNode {
           <Text>{t.shop.patter[date % t.shop.patter.length]}</Text>
         </Panel>
       </Inline>
-      {prices.map((price) => (
-        <Section key={price} title={t.shop.shelves[price]}>
-          <Tiles least={96}>
-            {shop.wares.map(
-              (ware) =>
-                ware.price === price && (
-                  <WareTile key={ware.id} ware={ware} onPress={() => setOpenId(ware.id)} />
-                ),
-            )}
-          </Tiles>
-        </Section>
-      ))}
+      <Shelves wares={shop.wares} onOpen={setOpenId} />
       {opened && <WareSheet ware={opened} gold={shop.gold} onClose={() => setOpenId(null)} />}
     </Screen>
   );

@@ -24,10 +24,12 @@ export function ProfileStar(view: StatsView): ReactNode {
       title={t.stats.profile}
       option={option}
       height={250}
-      lines={axes.map((axis) => ({
-        name: t.stats.axes[axis],
-        detail: t.progress.outOf(profile[axis], 100),
-      }))}
+      lines={() =>
+        axes.map((axis) => ({
+          name: t.stats.axes[axis],
+          detail: t.progress.outOf(profile[axis], 100),
+        }))
+      }
     >
       <Stack gap="none">
         {axes.map((axis) => (

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { gameKinds, type GameKind } from '@/domain/games/game';
 import { sumOf, type DayTally } from '@/domain/stats/timeline';
 import { MINUTE } from '@/domain/time/clock';
@@ -24,6 +24,7 @@ import { Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
 import { useToday } from '../shell/useJournal';
 import { useRead } from '../shell/useRead';
+import { EChart } from './charts/Chart';
 import { Pager } from './Pager';
 import { ProfileStar } from './ProfileStar';
 import { Company, Outcomes, Tastes, TopGames } from './Rankings';
@@ -31,7 +32,7 @@ import { Calendar, HoursOfDay, Timeline, Weekdays } from './TimeCharts';
 import { describeRange, type StatsView } from './view';
 
 /** A recycled list draws and reads only the parts that are near the screen. */
-const parts: ((props: StatsView & { days: DayTally[] }) => ReactNode)[] = [
+const parts = [
   Timeline,
   Calendar,
   TopGames,
@@ -41,7 +42,7 @@ const parts: ((props: StatsView & { days: DayTally[] }) => ReactNode)[] = [
   Weekdays,
   HoursOfDay,
   ProfileStar,
-];
+].map((part) => memo<StatsView & { days: DayTally[] }>(part));
 
 /** The days come with what they were read for, so that a new period is never drawn with the old one's days. */
 async function overview(
@@ -108,8 +109,17 @@ export function StatsScreen(): ReactNode {
   const read = useRead(overview, period, scope, { ...periodRange(period, today, back + 1), kind });
   const firstDay = useRead(firstPlayDay);
 
-  const open: StatsView['open'] = (filter) =>
-    go.to('journal', { ...(period === 'all' ? { kind } : scope), ...filter });
+  // The library loads while the days are being read.
+  useEffect(() => void EChart.preload().catch(() => undefined), []);
+
+  const open = useCallback<StatsView['open']>(
+    (filter) =>
+      go.to('journal', {
+        ...(read?.period === 'all' ? { kind: read.scope.kind } : read?.scope),
+        ...filter,
+      }),
+    [go, read],
+  );
   // Imported plays often have no length, and charts of zeros would say nothing.
   const by = ranking ?? (read?.days.every(({ activeMs }) => activeMs === 0) ? 'plays' : 'hours');
   const year = String(dayParts(period === 'all' ? today : scope.to).year);
@@ -174,6 +184,7 @@ export function StatsScreen(): ReactNode {
         keyExtractor={(_, index) => String(index)}
         getItemType={(_, index) => index}
         ItemSeparatorComponent={null}
+        overrideProps={{ initialDrawBatchSize: 2 }}
         header={header}
         empty={<EmptyState emblem="tea" {...t.stats.empty} />}
         row={(Part) => (

@@ -14,7 +14,7 @@ import { useT } from '@/i18n/useT';
 import { hoursOfDay } from '@/journal/stats/timeStats';
 import { useToday } from '../shell/useJournal';
 import { useRead } from '../shell/useRead';
-import { Chart } from './charts/Chart';
+import { Chart, type ChartLine } from './charts/Chart';
 import { barOption, calendarOption, isWallCalendar } from './charts/options';
 import { describeRange, describeTally, valueOf, type StatsView } from './view';
 
@@ -54,12 +54,13 @@ export function Timeline({ period, scope, by, open, days }: Props): ReactNode {
       ),
     [steps, step, period, by, t],
   );
-  const lines = steps.map(({ from, to, ...tally }) => ({
-    name: step === 'day' ? t.format.day(from) : describeRange(step, { from, to }, t),
-    detail: describeTally(tally, t),
-    open: () => open({ from, to }),
-  }));
-  return <Chart title={t.stats.timeline} option={option} lines={lines} />;
+  const lines = (): ChartLine[] =>
+    steps.map(({ from, to, ...tally }) => ({
+      name: step === 'day' ? t.format.day(from) : describeRange(step, { from, to }, t),
+      detail: describeTally(tally, t),
+      open: () => open({ from, to }),
+    }));
+  return <Chart title={t.stats.timeline} option={option} lines={lines} pickable />;
 }
 
 /** All time shows the last year of play. */
@@ -79,16 +80,18 @@ export function Calendar({ period, scope, by, open, days }: Props): ReactNode {
   );
   const weeks = (daysBetween(calendarWeek(from).from, calendarWeek(to).to) + 1) / 7;
   const wall = isWallCalendar({ from, to });
-  const lines = shown.map(({ day, ...tally }) => ({
-    name: t.format.day(day),
-    detail: describeTally(tally, t),
-    open: () => open({ from: day, to: day }),
-  }));
+  const lines = (): ChartLine[] =>
+    shown.map(({ day, ...tally }) => ({
+      name: t.format.day(day),
+      detail: describeTally(tally, t),
+      open: () => open({ from: day, to: day }),
+    }));
   return (
     <Chart
       title={t.stats.calendar}
       option={option}
       lines={lines}
+      pickable
       height={26 + (wall ? weeks * WALL_CELL : 7 * CELL)}
       minWidth={wall ? 0 : 32 + weeks * CELL}
     />
@@ -110,12 +113,13 @@ export function Weekdays({ by, open, days }: Props): ReactNode {
       ),
     [weekdays, by, t],
   );
-  const lines = weekdays.map((tally, at) => ({
-    name: t.format.weekday(at + 1),
-    detail: describeTally(tally, t),
-    open: () => open({ weekday: String(at + 1) }),
-  }));
-  return <Chart title={t.stats.weekdays} option={option} lines={lines} />;
+  const lines = (): ChartLine[] =>
+    weekdays.map((tally, at) => ({
+      name: t.format.weekday(at + 1),
+      detail: describeTally(tally, t),
+      open: () => open({ weekday: String(at + 1) }),
+    }));
+  return <Chart title={t.stats.weekdays} option={option} lines={lines} pickable />;
 }
 
 export function HoursOfDay({ scope }: StatsView): ReactNode {
@@ -136,10 +140,12 @@ export function HoursOfDay({ scope }: StatsView): ReactNode {
     <Chart
       title={t.stats.hoursOfDay}
       option={option}
-      lines={hours.map((ms, hour) => ({
-        name: t.format.time({ hour, minute: 0 }),
-        detail: t.format.duration(ms),
-      }))}
+      lines={() =>
+        hours.map((ms, hour) => ({
+          name: t.format.time({ hour, minute: 0 }),
+          detail: t.format.duration(ms),
+        }))
+      }
     />
   );
 }

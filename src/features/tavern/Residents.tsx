@@ -1,9 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPRITE_SIZE } from '@/art/creatures';
 import type { Grid } from '@/art/pixels';
-import { Canvas } from '@/art/room/canvas';
-import { washes } from '@/art/room/inks';
 import { boxAt, type RoomLayout } from '@/art/room/layout';
 import { levelOf } from '@/domain/creatures/food';
 import { stageOf } from '@/domain/creatures/growth';
@@ -11,41 +9,40 @@ import type { SpeciesId } from '@/domain/creatures/speciesIds';
 import { useT } from '@/i18n/useT';
 import type { Resident } from '@/journal/creatures/residents';
 import { Tap } from '@/ui/Tap';
+import { useFirstDrawing } from '@/ui/useFirstDrawing';
 import { CreatureSprite } from '../creatures/CreatureSprite';
-import { Painted, placed } from './Painted';
+import { placed } from './Painted';
 import { whereabouts } from './whereabouts';
 
 const SQUARE = { width: SPRITE_SIZE, height: SPRITE_SIZE };
-const SHADOW = { x: 4, y: SPRITE_SIZE - 4, width: 24, height: 6 };
-
-const canvas = new Canvas();
-canvas.oval(washes.shadow, 12, 3, 12, 3);
-const shadow = canvas.drawing();
 
 export interface ResidentsProps {
   residents: readonly Resident[];
   layout: RoomLayout;
   pixel: number;
+  /** The rows of the room that show before it is scrolled. */
+  inView: number;
   hats: Partial<Record<SpeciesId, Grid>>;
   onPress?: (species: SpeciesId) => void;
 }
 
-export function Residents({ residents, layout, pixel, hats, onPress }: ResidentsProps): ReactNode {
+export const Residents = memo(function Residents({
+  residents,
+  layout,
+  pixel,
+  inView,
+  hats,
+  onPress,
+}: ResidentsProps): ReactNode {
   const t = useT();
-  return whereabouts(residents, layout).map(({ resident: { speciesId, xp, fireSeat }, foot }) => {
+  const first = useFirstDrawing();
+  const standing = whereabouts(residents, layout).filter(
+    ({ foot }) => !first || foot.y - SPRITE_SIZE < inView,
+  );
+  return standing.map(({ resident: { speciesId, xp, fireSeat }, foot }) => {
     const style = placed(boxAt(foot, SQUARE), pixel);
-    const figure = (
-      <>
-        <View style={placed(SHADOW, pixel)}>
-          <Painted drawing={shadow} width={SHADOW.width} height={SHADOW.height} pixel={pixel} />
-        </View>
-        <CreatureSprite
-          species={speciesId}
-          stage={stageOf(xp)}
-          scale={pixel}
-          hat={hats[speciesId]}
-        />
-      </>
+    const sprite = (
+      <CreatureSprite species={speciesId} stage={stageOf(xp)} scale={pixel} hat={hats[speciesId]} />
     );
     return onPress ? (
       <Tap
@@ -55,12 +52,12 @@ export function Residents({ residents, layout, pixel, hats, onPress }: Residents
         onPress={() => onPress(speciesId)}
         style={style}
       >
-        {figure}
+        {sprite}
       </Tap>
     ) : (
       <View key={speciesId} style={style}>
-        {figure}
+        {sprite}
       </View>
     );
   });
-}
+});

@@ -1,6 +1,6 @@
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Drawing } from '@/art/room/canvas';
+import type { Drawing, Point } from '@/art/room/canvas';
 import { DOORWAY, DOORWAY_FRAMES, drawDoorway } from '@/art/room/doorway';
 import { drawSill, type Decor } from '@/art/room/furnishings';
 import { drawFire, FIRE_FRAMES, fireBox } from '@/art/room/hearth';
@@ -15,6 +15,8 @@ export interface RoomProps extends Outlook {
   layout: RoomLayout;
   pixel: number;
   decor: Decor;
+  /** Where the residents stand. */
+  feet: readonly Point[];
   doorOpen: boolean;
 }
 
@@ -23,11 +25,12 @@ export const Room = memo(function Room({
   layout,
   pixel,
   decor,
+  feet,
   sky,
   isDay,
   doorOpen,
 }: RoomProps): ReactNode {
-  const still = useMemo(() => drawRoom(layout, decor), [layout, decor]);
+  const still = useMemo(() => drawRoom(layout, decor, feet), [layout, decor, feet]);
   const { sill } = layout.places;
   const view = useCallback(
     (frame: number): Drawing => drawView({ sky, isDay }, frame),

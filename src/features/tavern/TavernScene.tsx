@@ -13,7 +13,7 @@ import { sizes } from '@/ui/tokens';
 import { placed } from './Painted';
 import { Residents } from './Residents';
 import { Room } from './Room';
-import { newcomers } from './whereabouts';
+import { newcomers, whereabouts } from './whereabouts';
 
 /** A short screen gets smaller pixels until this many of them fit, or until they are 2 points. */
 const WANTED_HEIGHT = 240;
@@ -67,6 +67,10 @@ export function TavernScene({
     [width, height, top, bottom, pixel, count],
   );
   const art = useMemo(() => artOnShow(onShow), [onShow]);
+  const feet = useMemo(
+    () => whereabouts(residents, layout).map(({ foot }) => foot),
+    [residents, layout],
+  );
   // Rounding the room up to whole pixels must not make it scroll.
   const overhang = layout.height * pixel - height;
   const emptySeats = fireSeats.filter((seat) => !residents.some((it) => it.fireSeat === seat));
@@ -78,6 +82,7 @@ export function TavernScene({
         layout={layout}
         pixel={pixel}
         decor={art}
+        feet={feet}
         doorOpen={newcomers(residents).length > 0}
         {...outlook}
       />
@@ -109,6 +114,7 @@ export function TavernScene({
         residents={residents}
         layout={layout}
         pixel={pixel}
+        inView={height / pixel}
         hats={art}
         onPress={actions?.onResident}
       />

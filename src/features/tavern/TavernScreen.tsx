@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +14,7 @@ import { colours, space } from '@/ui/tokens';
 import { ResidentPicker } from '../creatures/ResidentPicker';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
+import { usePageTitle } from '../shell/usePageTitle';
 import { useRead } from '../shell/useRead';
 import { useWeather } from '../weather/useWeather';
 import { WeatherSheet } from '../weather/WeatherSheet';
@@ -31,7 +31,6 @@ export function TavernScreen(): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
-  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const residents = useRead(listResidents);
   const gold = useRead(goldBalance);
@@ -43,7 +42,7 @@ export function TavernScreen(): ReactNode {
   const floor = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const title = t.shell.tabs.tavern;
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
   const atDoor = newcomers(residents ?? [])[0]?.speciesId;
   useEffect(() => {
     if (atDoor) floor.current?.scrollTo({ y: 0, animated: false });

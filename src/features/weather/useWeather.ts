@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { use } from 'react';
 import type { Language, Town } from '@/domain/settings/settings';
 import { MINUTE, type Clock } from '@/domain/time/clock';
 import { outlookOf, type Weather } from '@/domain/weather/sky';
@@ -6,7 +7,7 @@ import { useT } from '@/i18n/useT';
 import { useOffline } from '@/platform/network';
 import { weatherSources } from '@/platform/weather';
 import { useSettings } from '../settings/useSettings';
-import { useScreenFocus } from '../shell/screenFocus';
+import { ScreenFocus } from '../shell/screenFocus';
 import { useJournal } from '../shell/useJournal';
 
 // The sources hold the hour's cache, so every screen must ask the same ones.
@@ -34,14 +35,14 @@ export function useWeather(): WindowWeather {
   const t = useT();
   const { clock } = useJournal();
   const [settings] = useSettings();
+  const focus = use(ScreenFocus);
   const offline = useOffline();
   const town = settings?.town ?? null;
   const source = settings?.liveWeather && !offline ? 'live' : 'typical';
   const { data: weather } = useQuery({
     queryKey: ['weather', town, source],
     queryFn: () => town && sourcesFor(clock)[source].getWeather(town),
-    enabled: town !== null,
-    subscribed: useScreenFocus(),
+    enabled: () => town !== null && focus.isShown(),
     staleTime: 0,
     refetchInterval: 10 * MINUTE,
     // The tavern is whole without a view.

@@ -1,9 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { XP_PER_LEVEL } from '@/domain/creatures/food';
 import type { Activity, Count, Measure, Readings, Total } from '@/domain/measures/measure';
 import { ME } from '@/domain/players/player';
 import { HOUR } from '@/domain/time/clock';
 import type { DayRange } from '@/domain/time/days';
+import { COUNTED_GENRES } from '../games/countedGenres';
 import type { Reader } from '../journal';
 import { conditionOf } from './traits';
 
@@ -29,13 +30,13 @@ const COMPANY = `from s cross join seats on session_id = s.id where s.played and
 const paid = (reason: string): string => `select count(*) from gold where reason = '${reason}'`;
 
 const totals: Record<Total, string> = {
-  genres: `select count(*) from (select genre from game_genres where game_id in (${PLAYED})
-    union select 'rpg' from games where kind = 'ttrpg' and id in (${PLAYED}))`,
+  genres: `select count(distinct genre) from its_genres where game_id in (${PLAYED})`,
   kinds: `select count(distinct kind) from games where id in (${PLAYED})`,
   platforms: `select count(distinct platform) from games where id in (${PLAYED})`,
   players: `select count(distinct player_id) ${COMPANY}`,
   places: 'select count(distinct location) from s',
-  photos: 'select count(*) from photos',
+  photos: `select (select count(*) from photos) - count(*)
+    from sessions cross join photos on session_id = id where left_out`,
   mostPlays: 'select max(n) from (select count(*) n from s group by game_id)',
   mostHours: `select max(n) from (select ${counts.hours} n from s group by game_id)`,
   bestFriend: `select max(n) from (select count(*) n ${COMPANY} group by player_id)`,
@@ -76,9 +77,15 @@ export async function readMeasures(
     ...(skipLeftOut ? [sql`left_out = 0`] : []),
     ...(skipImported ? [sql`source <> 'import'`] : []),
   ];
+  // For one session the other tables are cut down to its own rows, or each condition would scan them.
+  const ofGame = (column: string): SQL =>
+    only ? sql`${sql.raw(column)} = (select game_id from sessions where id = ${only})` : sql`true`;
   // Not materialized, so that each measure gets the index that suits it.
   const values = await db.get<(number | null)[]>(sql`
-    with s as not materialized (select rowid, * from sessions where ${sql.join(conditions, sql` and `)})
+    with s as not materialized (select rowid, * from sessions where ${sql.join(conditions, sql` and `)}),
+      its_games as not materialized (select * from games where ${ofGame('id')}),
+      its_genres as ${sql.raw(only ? '' : 'not')} materialized (select * from ${COUNTED_GENRES} where ${ofGame('game_id')}),
+      its_moments as not materialized (select * from moments where ${only ? sql`session_id = ${only}` : sql`true`})
     select ${sql.raw(measures.map((measure) => `(${queryOf(measure)})`).join(', '))}`);
   return Object.fromEntries(measures.map((measure, index) => [measure, values[index] ?? 0]));
 }

@@ -4,7 +4,8 @@ import { ME } from '@/domain/players/player';
 import { BREAK_MS } from '@/domain/sessions/timer';
 import { MINUTE } from '@/domain/time/clock';
 
-// Conditions on a session called `s`. They are fixed text, with nothing of the user's in them.
+// Conditions on a session called `s`, over the tables that `readMeasures` names. They are fixed
+// text, with nothing of the user's in them.
 
 const hourOf = (instant: string, offset: string): string =>
   `((${instant} / 1000 + ${offset} * 60) % 86400 / 3600)`;
@@ -17,17 +18,20 @@ const SEATS = '(select count(*) from seats where session_id = s.id)';
 const on = (date: string): string => `substr(s.day, 6) = '${date}'`;
 const mine = (outcome: string): string => `s.played and s.outcome = '${outcome}'`;
 const moment = (kind: string): string =>
-  `s.id in (select session_id from moments where kind = '${kind}')`;
+  `s.id in (select session_id from its_moments where kind = '${kind}')`;
 const ofGames = (condition: string): string =>
-  `s.game_id in (select id from games where ${condition})`;
+  `s.game_id in (select id from its_games where ${condition})`;
 const mySeat = (condition: string): string =>
   `exists (select 1 from seats my where session_id = s.id and +player_id = '${ME}' and ${condition})`;
 
 /** The best score among the others at my table. */
 const BEST_OTHER = `(select max(score) from seats where session_id = s.id and position <> my.position)`;
-const EARLIER = 'from sessions where game_id = s.game_id and day <= s.day and rowid <> s.rowid';
-const gapBefore = (days: number): string =>
-  `julianday(s.day) - julianday((select max(day) ${EARLIER})) >= ${days}`;
+const OTHERS = 'from sessions where game_id = s.game_id and rowid <> s.rowid';
+/** Of two plays in a day, one is the return and the other is not. */
+const EARLIER = `${OTHERS} and day <= s.day
+  and (day < s.day or (coalesce(started_at, 0), rowid) < (coalesce(s.started_at, 0), s.rowid))`;
+const gapBefore = (days: number, also = 'true'): string =>
+  `(select julianday(s.day) - julianday(day) >= ${days} and ${also} ${EARLIER} order by day desc limit 1)`;
 
 const NOTE = 's.note is not null';
 const PHOTO = 'exists (select 1 from photos where session_id = s.id)';
@@ -39,9 +43,10 @@ const traits: Record<Trait, string> = {
   firstPlay: `s.rowid = (select rowid from sessions where game_id = s.game_id order by day, started_at limit 1)`,
   comeback: gapBefore(30),
   // True of both sessions around the gap, since they may be entered in either order.
-  longGap: `(${gapBefore(90)} or (select julianday(day) - julianday(s.day) >= 90 and source <> 'import'
-    from sessions where game_id = s.game_id and day >= s.day and rowid <> s.rowid order by day limit 1))`,
-  familiar: `exists (select 1 ${EARLIER} limit 1 offset 3)`,
+  // A play that was imported later brings no creature to a session that was logged before it.
+  longGap: `(${gapBefore(90, "(source <> 'import' or created_at <= s.created_at)")}
+    or (select julianday(day) - julianday(s.day) >= 90 and source <> 'import' ${OTHERS} and day >= s.day order by day limit 1))`,
+  familiar: `exists (select 1 ${OTHERS} and day <= s.day limit 1 offset 3)`,
   win: mine('win'),
   loss: mine('loss'),
   draw: mine('draw'),
@@ -105,6 +110,5 @@ const traits: Record<Trait, string> = {
 export function conditionOf(activity: Activity): string {
   if (activity in traits) return traits[activity as Trait];
   if (gameKinds.some((kind) => kind === activity)) return ofGames(`kind = '${activity}'`);
-  const implied = activity === 'rpg' ? `union all select id from games where kind = 'ttrpg'` : '';
-  return `s.game_id in (select game_id from game_genres where genre = '${activity}' ${implied})`;
+  return `s.game_id in (select game_id from its_genres where genre = '${activity}')`;
 }

@@ -1,11 +1,11 @@
-import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { games, seats, sessions } from '@/db/schema';
+import { games, players, seats, sessions } from '@/db/schema';
 import { ME } from '@/domain/players/player';
 import { fold } from '@/domain/text/fold';
 import { gameLabel, type GameLabel } from '../games/gameChoices';
 import type { Page, Reader } from '../journal';
-import { listPlayers, type Player } from './playerQueries';
+import { findPlayers, type Player } from './playerQueries';
 
 /** My record with one player. Wins and losses are mine. */
 export interface Company {
@@ -88,16 +88,13 @@ async function withCompany(reader: Reader, people: Player[]): Promise<Companion[
 export async function listCompanions(
   reader: Reader,
   search: string,
-  { offset, limit }: Page,
+  page: Page,
 ): Promise<Companion[]> {
-  const key = fold(search);
-  const found = (await listPlayers(reader)).filter(
-    ({ id, searchKey }) => id !== ME && searchKey.includes(key),
-  );
-  return withCompany(reader, found.slice(offset, offset + limit));
+  const named = sql`instr(${players.searchKey}, ${fold(search)})`;
+  return withCompany(reader, await findPlayers(reader, and(ne(players.id, ME), named), page));
 }
 
 export async function findCompanion(reader: Reader, id: string): Promise<Companion | null> {
-  const player = (await listPlayers(reader)).filter((it) => it.id === id && id !== ME);
-  return (await withCompany(reader, player))[0] ?? null;
+  const found = await findPlayers(reader, and(ne(players.id, ME), eq(players.id, id)));
+  return (await withCompany(reader, found))[0] ?? null;
 }

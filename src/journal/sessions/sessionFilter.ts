@@ -5,6 +5,7 @@ import type { Genre } from '@/domain/games/genres';
 import type { Outcome } from '@/domain/sessions/result';
 import { fold } from '@/domain/text/fold';
 import type { Day } from '@/domain/time/days';
+import { COUNTED_GENRES } from '../games/countedGenres';
 
 /** Which sessions are meant. The journal's link takes the same names. */
 export interface SessionFilter {
@@ -51,9 +52,7 @@ export function matching({
     kind ? ofGames(sql`kind = ${kind}`) : undefined,
     outcome ? and(eq(sessions.outcome, outcome), eq(sessions.played, true)) : undefined,
     genre
-      ? ofGames(
-          sql`id in (select game_id from game_genres where genre = ${genre}) or (kind = 'ttrpg' and ${genre} = 'rpg')`,
-        )
+      ? sql`${sessions.gameId} in (select game_id from ${COUNTED_GENRES} where genre = ${genre})`
       : undefined,
     platform ? ofGames(sql`platform = ${platform}`) : undefined,
     mood ? sql`${sessions.mood} = ${Number(mood)}` : undefined,

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Genre } from '@/domain/games/genres';
 import type { Tally } from '@/domain/stats/timeline';
+import { COUNTED_GENRES } from '../games/countedGenres';
 import type { GameLabel } from '../games/gameChoices';
 import type { Reader } from '../journal';
 import { counted, type StatsScope } from './scope';
@@ -27,9 +28,7 @@ export async function gameStats(
   const order = by === 'hours' ? sql`ms desc, n desc, id` : sql`n desc, ms desc, id`;
   const top = (rows: SQL, more = sql``): SQL =>
     sql`(select json_group_array(json_object('id', id, 'sessions', n, 'activeMs', ms ${more})) from (${rows} order by ${order} limit ${TOP}))`;
-  const genres = sql`select genre, n, ms from played cross join game_genres on game_id = played.id
-    union all select 'rpg', n, ms from played where kind = 'ttrpg'
-      and not exists (select 1 from game_genres where game_id = played.id and genre = 'rpg')`;
+  const genres = sql`select genre, n, ms from ${COUNTED_GENRES} join played on game_id = played.id`;
   const row = await db.get<string[]>(sql`
     with played as materialized (
       select id, title, kind, cover_path, platform, status, n, ms

@@ -18,8 +18,8 @@ export interface Results {
 export async function results({ db }: Reader, scope: StatsScope): Promise<Results> {
   const conditions = [
     ...['win', 'loss', 'draw'].map((outcome) => `outcome = '${outcome}' and played`),
-    `mode <> 'solo'`,
-    `mode in ('competitive', 'teams')`,
+    `mode <> 'solo' and played`,
+    `mode in ('competitive', 'teams') and played`,
     ...moods.map((mood) => `mood = ${mood}`),
   ];
   const counts = sql.raw(

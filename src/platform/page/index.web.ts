@@ -2,4 +2,6 @@ export function declareLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
-export const outOfReach = { inert: true };
+export function declareTitle(title: string): void {
+  document.title = title;
+}

@@ -5,7 +5,7 @@ import { expoDriver } from './expoDriver';
 /** In a browser another tab can hold the journal. `onElsewhere` says so, and `name` is asked once it is free. */
 export type OpenSqlite = (
   name: () => Promise<string>,
-  onElsewhere: () => void,
+  onElsewhere?: () => void,
 ) => Promise<SqlDriver>;
 
 export const openSqlite: OpenSqlite = async (name) => {

@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  configureWeb,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 import { expoDriver } from './expoDriver';
 import type { OpenSqlite } from './index';
 
@@ -6,10 +11,17 @@ const LOCK = 'game-session-diary';
 const RETRIES = 20;
 const RETRY_MS = 100;
 
+/**
+ * Every read and flush is a trip out of WebAssembly, so pages are large, and the file is not checked
+ * for other writers before each statement: this tab is the only one.
+ */
+const TUNING = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 16384; PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 2000000`;
+
 let tabLock: Promise<void> | undefined;
 
 /** The browser lets one tab at a time open the files. The lock is held until this tab closes. */
-function becomeTheOnlyTab(onElsewhere: () => void): Promise<void> {
+function becomeTheOnlyTab(onElsewhere?: () => void): Promise<void> {
   return new Promise((resolve, reject) => {
     const hold = (): Promise<never> => {
       resolve();
@@ -18,7 +30,7 @@ function becomeTheOnlyTab(onElsewhere: () => void): Promise<void> {
     navigator.locks
       .request(LOCK, { ifAvailable: true }, (lock) => {
         if (lock) return hold();
-        onElsewhere();
+        onElsewhere?.();
         return navigator.locks.request(LOCK, hold);
       })
       .catch(reject);
@@ -39,11 +51,12 @@ async function openWhenFree(name: string, retries: number): Promise<SQLiteDataba
 export const openSqlite: OpenSqlite = async (name, onElsewhere) => {
   if (!window.isSecureContext)
     throw new Error('Browsers keep files only for https and localhost addresses');
-  await (tabLock ??= becomeTheOnlyTab(onElsewhere));
+  // The first use of the library starts its worker, which then loads while the name is looked up.
+  await (tabLock ??= becomeTheOnlyTab(onElsewhere).then(() => configureWeb({})));
   // Without this the browser may clear the journal when the disk runs low.
   void navigator.storage.persist();
   const driver = expoDriver(await openWhenFree(await name(), RETRIES));
-  await driver.exec('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
+  await driver.exec(TUNING);
   return driver;
 };
 

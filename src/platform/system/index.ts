@@ -1,6 +1,7 @@
-import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { SystemZone } from 'luxon';
+import { idSource } from '@/domain/ids';
 import { preferredLanguage, type Language } from '@/domain/settings/settings';
 import type { Clock } from '@/domain/time/clock';
 
@@ -10,9 +11,7 @@ export function systemRandom(): number {
   return getRandomValues(new Uint32Array(1))[0] ?? 0;
 }
 
-export function systemId(): string {
-  return randomUUID();
-}
+export const systemId = idSource(systemClock, systemRandom());
 
 export async function systemSha256(bytes: Uint8Array): Promise<string> {
   const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);

@@ -7,9 +7,10 @@ import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
+import { useColumnWidth } from '@/ui/useColumnWidth';
 import { later } from '../../shell/later';
 
-const EChart = later(async () => (await import('./EChart')).EChart);
+export const EChart = later(async () => (await import('./EChart')).EChart);
 
 /** One bar, day or axis in words. */
 export interface ChartLine {
@@ -21,7 +22,10 @@ export interface ChartLine {
 export interface ChartProps {
   title: string;
   option: EChartsCoreOption;
-  lines: ChartLine[];
+  /** Asked for only when they are wanted, since a year has hundreds. */
+  lines: () => ChartLine[];
+  /** A tap on a bar or a day opens its line. */
+  pickable?: boolean;
   height?: number;
   /** Past the screen's width it scrolls sideways. */
   minWidth?: number;
@@ -33,12 +37,13 @@ export function Chart({
   title,
   option,
   lines,
+  pickable,
   height = 170,
   minWidth = 0,
   children,
 }: ChartProps): ReactNode {
   const t = useT();
-  const [room, setRoom] = useState(0);
+  const [room, measure] = useColumnWidth();
   const [listed, setListed] = useState(false);
   const open = ({ open: go }: ChartLine): void => {
     setListed(false);
@@ -47,14 +52,12 @@ export function Chart({
   const width = Math.max(room, minWidth);
   const drawing = (
     <View role="img" aria-label={title} testID="chart" style={{ width, height }}>
-      {room > 0 && (
-        <EChart
-          option={option}
-          width={width}
-          height={height}
-          onPick={lines[0]?.open && ((index) => lines[index]?.open?.())}
-        />
-      )}
+      <EChart
+        option={option}
+        width={width}
+        height={height}
+        onPick={pickable ? (index) => lines()[index]?.open?.() : undefined}
+      />
     </View>
   );
   return (
@@ -69,11 +72,7 @@ export function Chart({
         />
       }
     >
-      <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setRoom(Math.floor(layout.width))
-        }
-      >
+      <View onLayout={measure}>
         {minWidth > room ? (
           <ScrollView horizontal tabIndex={0}>
             {drawing}
@@ -87,7 +86,7 @@ export function Chart({
         <Sheet tall title={title} onClose={() => setListed(false)}>
           <List
             flush
-            pages={{ items: lines }}
+            pages={{ items: lines() }}
             row={(line) => (
               <Row
                 testID="chart-line"
