@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { useT } from '@/i18n/useT';
 import { IconButton } from './Button';
 import { Caption } from './Chip';
+import { enlarged } from './enlarged';
 import { frames } from './frame';
 import { Icon } from './Icon';
 import { Stack } from './layout';
@@ -62,10 +63,17 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
+          // iOS keeps a field in sight above the keyboard only if the field does not scroll itself.
+          scrollEnabled={input.multiline ? false : undefined}
           keyboardAppearance="dark"
           placeholderTextColor={colours.hint}
           selectionColor={colours.amberDeep}
-          style={[styles.input, input.multiline && styles.multiline, centred && styles.centred]}
+          style={[
+            styles.input,
+            enlarged(styles.input),
+            input.multiline && styles.multiline,
+            centred && styles.centred,
+          ]}
         />
         {trail}
       </View>

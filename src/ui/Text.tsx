@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { enlarged } from './enlarged';
 import { colours, fonts, type Colour } from './tokens';
 
 const variants = StyleSheet.create({
@@ -31,14 +32,16 @@ export function Text({
   align,
   fill,
   style,
+  maxFontSizeMultiplier: most = variant === 'giant' ? 1 : 2,
   ...props
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'giant' ? 1 : 2}
+      maxFontSizeMultiplier={most}
       {...props}
       style={[
         variants[variant],
+        enlarged(variants[variant], most ?? undefined),
         styles.text,
         fill && styles.fill,
         { color: colours[colour], textAlign: align },

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { pageTextScale } from '@/platform/page';
 import { sizes } from './tokens';
 import { useColumnWidth } from './useColumnWidth';
 
@@ -7,7 +8,7 @@ import { useColumnWidth } from './useColumnWidth';
 export function Tiles({ least, children }: { least: number; children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [width, measure] = useColumnWidth();
-  const columns = Math.max(1, Math.floor(width / (least * Math.max(1, fontScale))));
+  const columns = Math.max(1, Math.floor(width / (least * Math.max(1, fontScale, pageTextScale))));
   return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap' }} onLayout={measure}>
       {Children.map(

@@ -2,3 +2,5 @@
 export const declareLanguage: (language: string) => void = () => undefined;
 
 export const declareTitle: (title: string) => void = () => undefined;
+
+export const pageTextScale: number = 1;

@@ -5,3 +5,6 @@ export function declareLanguage(language: string): void {
 export function declareTitle(title: string): void {
   document.title = title;
 }
+
+/** The browser's text size setting, against the usual 16 pixels. */
+export const pageTextScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
