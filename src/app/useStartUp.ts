@@ -53,7 +53,13 @@ async function start(open: OpenJournal, report: (state: StartUp) => void): Promi
 export function useStartUp(open: OpenJournal): [StartUp | null, () => void] {
   const [state, setState] = useState<StartUp | null>(null);
   const [attempt, setAttempt] = useState(0);
-  useLayoutEffect(() => void start(open, setState), [open, attempt]);
+  useLayoutEffect(() => {
+    let wanted = true;
+    void start(open, (next) => wanted && setState(next));
+    return () => {
+      wanted = false;
+    };
+  }, [open, attempt]);
   const again = (): void => {
     setState(null);
     setAttempt(attempt + 1);

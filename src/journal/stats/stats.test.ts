@@ -191,8 +191,8 @@ test('every statistic equals a naive count over random journals', async () => {
                 count(mine, (it) => it.outcome === outcome),
               ]),
             ),
-            inCompany: count(list, (it) => it.seats.length > 1),
-            againstOthers: count(list, (it) => it.mode === 'competitive'),
+            inCompany: count(mine, (it) => it.seats.length > 1),
+            againstOthers: count(mine, (it) => it.mode === 'competitive'),
             moods: [1, 2, 3, 4, 5].map((mood) => count(list, (it) => it.mood === mood)),
           });
           expect(byId(await tableMates(journal, scope))).toEqual(
