@@ -21,10 +21,12 @@ const asks = {
   en: {
     NSCameraUsageDescription: 'To add a photo of the table to a session.',
     NSPhotoLibraryUsageDescription: 'To offer the screenshots that you took during a session.',
+    NSPhotoLibraryAddUsageDescription: 'To save a card that you share to your photos.',
   },
   ru: {
     NSCameraUsageDescription: 'Чтобы добавить к сессии фото стола.',
     NSPhotoLibraryUsageDescription: 'Чтобы предложить скриншоты, снятые во время сессии.',
+    NSPhotoLibraryAddUsageDescription: 'Чтобы сохранить карточку в ваши фото.',
   },
 };
 
@@ -34,6 +36,7 @@ const config: ExpoConfig = {
   scheme: 'gamesessiondiary',
   version,
   platforms: ['android', 'ios', 'web'],
+  orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: NIGHT,
   icon: './assets/icon.png',
@@ -70,7 +73,7 @@ const config: ExpoConfig = {
       {
         granularPermissions: ['photo'],
         photosPermission: asks.en.NSPhotoLibraryUsageDescription,
-        savePhotosPermission: false,
+        savePhotosPermission: asks.en.NSPhotoLibraryAddUsageDescription,
       },
     ],
     [

@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { colours, sizes } from './tokens';
 
 export interface FrameInks {
@@ -14,6 +14,9 @@ export const FRAME = 2 * sizes.pixel;
 
 /** Stepped pixel corners, built from hard shadows so that a frame is one view and needs no measuring. */
 export function frame({ fill, edge, light = fill, shade = fill }: FrameInks): ViewStyle {
+  // Android draws shadows from version 9 on.
+  if (Platform.OS === 'android' && Platform.Version < 28)
+    return { backgroundColor: fill, borderWidth: FRAME, borderColor: edge };
   const step = (x: number, y: number, colour: string, spread = 0): string =>
     `${x * sizes.pixel}px ${y * sizes.pixel}px 0px ${spread * sizes.pixel}px ${colour}`;
   const inside = [step(0, -1, light), step(0, 1, shade), step(-1, 0, fill), step(1, 0, fill)];

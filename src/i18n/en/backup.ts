@@ -9,6 +9,8 @@ export const backup = {
   exporting: 'Packing and checking…',
   restoring: 'Checking and restoring…',
   exported: 'The backup is ready, and has been checked.',
+  wasItKept: 'Did you save or send the file? Until then it is only on this device.',
+  itWasKept: 'Yes, it is saved',
   missing: (count: number) => `Picture files that were already missing from this device: ${count}.`,
   question: 'Replace the journal?',
   holds: (made: string, contents: string) =>

@@ -16,14 +16,13 @@ import { discardTimer } from '../timer/timerCommands';
 import {
   exportBackup,
   openArchive,
-  recordBackup,
   restore,
   restoreAnew,
   sweepUnused,
   takeDailySnapshot,
   undoRestore,
 } from '.';
-import { backupIsDue } from './reminder';
+import { backupIsDue, recordBackup } from './reminder';
 import { listSnapshots } from './snapshotList';
 import { readZip } from './zip';
 

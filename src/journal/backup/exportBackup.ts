@@ -1,6 +1,4 @@
 import type { Journal } from '../journal';
-import { putSettings } from '../settings/settings';
-import { tally } from '../tallies/tally';
 import { contentsOf, openArchive, writeArchive } from './archive';
 import { fewAtATime } from './fewAtATime';
 import { bytesOf, partsOf } from './manifest';
@@ -51,12 +49,4 @@ export async function exportBackup(
     await files.remove(path).catch(() => undefined);
     throw error;
   }
-}
-
-/** Once the file has been handed over. */
-export function recordBackup(journal: Journal): Promise<void> {
-  return journal.write(async (tx) => {
-    await putSettings(tx, { lastBackupAt: tx.clock.now() });
-    await tally(tx, 'backupMade');
-  });
 }

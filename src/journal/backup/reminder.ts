@@ -1,8 +1,9 @@
 import { desc, sql } from 'drizzle-orm';
 import { sessions } from '@/db/schema';
 import { DAY } from '@/domain/time/clock';
-import type { Reader } from '../journal';
-import { getSettings } from '../settings/settings';
+import type { Journal, Reader } from '../journal';
+import { getSettings, putSettings } from '../settings/settings';
+import { tally } from '../tallies/tally';
 
 const FIRST_AFTER_SESSIONS = 10;
 const AGAIN_AFTER_MS = 30 * DAY;
@@ -19,4 +20,12 @@ export async function backupIsDue(reader: Reader): Promise<boolean> {
   return (
     reader.clock.now() - lastBackupAt > AGAIN_AFTER_MS && latest.some(({ at }) => at > lastBackupAt)
   );
+}
+
+/** Once the file has been handed over. */
+export function recordBackup(journal: Journal): Promise<void> {
+  return journal.write(async (tx) => {
+    await putSettings(tx, { lastBackupAt: tx.clock.now() });
+    await tally(tx, 'backupMade');
+  });
 }

@@ -8,7 +8,7 @@ import * as en from '@/i18n/en';
 import * as ru from '@/i18n/ru';
 import { madeUpPhoto } from '@/testing/fullJournal';
 import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
-import { recordBackup } from '../backup';
+import { recordBackup } from '../backup/reminder';
 import { seatByFire } from '../creatures/fireSeats';
 import { addGame } from '../games/addGame';
 import { addPlayer } from '../players/playerCommands';

@@ -20,7 +20,9 @@ async function compose(
   { title, body, channelName }: Notice,
   importance: AndroidImportance,
 ): Promise<Notification> {
-  await notifee.createChannel({ id, name: channelName, importance });
+  // A channel that names no sound is silent.
+  const sound = id === BREAK && { sound: 'default' };
+  await notifee.createChannel({ id, name: channelName, importance, ...sound });
   const android = { channelId: id, smallIcon: SMALL_ICON, color: palette.c };
   return { id, title: asPlainText(title), body: asPlainText(body), android };
 }

@@ -8,14 +8,18 @@ export interface Outbound {
   mimeType: string;
 }
 
+/** A phone's share sheet closes the same way whether the file went somewhere or not. */
+export type HandOver = 'done' | 'cancelled' | 'unknown';
+
 /** The share sheet on a phone, and a download in a browser that has none. */
-export function shareFile({ uri, name, mimeType }: Outbound): Promise<void> {
-  return shareAsync(uri, { mimeType, dialogTitle: name });
+export async function shareFile({ uri, name, mimeType }: Outbound): Promise<HandOver> {
+  await shareAsync(uri, { mimeType, dialogTitle: name });
+  return 'unknown';
 }
 
-/** Copies the file to a folder of the user's choice. False when none is chosen. Null where there are no folders. */
-export const saveToFolder: ((file: Outbound) => Promise<boolean>) | null = async ({ uri }) => {
+/** Copies the file to a folder of the user's choice. Null where there are no folders. */
+export const saveToFolder: ((file: Outbound) => Promise<HandOver>) | null = async ({ uri }) => {
   const folder = await Directory.pickDirectoryAsync().catch(() => null);
   await (folder && new File(uri).copy(folder));
-  return folder !== null;
+  return folder ? 'done' : 'cancelled';
 };

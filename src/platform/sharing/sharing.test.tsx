@@ -34,6 +34,6 @@ test('a file is copied to the chosen folder, and closing the picker is no fault'
     .spyOn(Directory, 'pickDirectoryAsync')
     .mockRejectedValueOnce(new Error('Cancelled'))
     .mockResolvedValueOnce(folder);
-  expect([await saveToFolder(file), await saveToFolder(file)]).toEqual([false, true]);
+  expect([await saveToFolder(file), await saveToFolder(file)]).toEqual(['cancelled', 'done']);
   expect([...(await new File(folder, 'backup.zip').bytes())]).toEqual([7]);
 });

@@ -51,7 +51,7 @@ export function Chart({
   };
   const width = Math.max(room, minWidth);
   const drawing = (
-    <View role="img" aria-label={title} testID="chart" style={{ width, height }}>
+    <View accessible role="img" aria-label={title} testID="chart" style={{ width, height }}>
       <EChart
         option={option}
         width={width}
