@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { BrowserContext, Page } from '@playwright/test';
 import { setClock } from './clock';
 
@@ -15,6 +16,23 @@ export class Profile {
     if (at) await setClock(page, at);
     await page.goto(link);
     return page;
+  }
+
+  /** The running browser's folder, and a way to end all its processes without warning. */
+  async process(): Promise<{ folder: string; kill: () => Promise<unknown> }> {
+    const browser = this.browser.browser();
+    const session = await browser.newBrowserCDPSession();
+    const { commandLine } = await session.send('SystemInfo.getInfo');
+    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+    const { id } = processInfo.find(({ type }) => type === 'browser');
+    return {
+      folder: /--user-data-dir=(.+?) --/.exec(commandLine)[1],
+      kill() {
+        // Playwright starts each browser as the leader of a process group of its own.
+        process.kill(-id, 'SIGKILL');
+        return once(browser, 'disconnected');
+      },
+    };
   }
 
   async close(): Promise<void> {
