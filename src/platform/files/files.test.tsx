@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { File } from 'expo-file-system';
 import { nodeFileStore } from '@/testing/nodeFileStore';
 import { openFileStore } from '.';
 
@@ -46,4 +47,42 @@ describe.each([
       await expect(open().write(path, Uint8Array.of(1))).rejects.toThrow('not a path inside');
     },
   );
+});
+
+describe('a write that a phone does not finish', () => {
+  const files = openFileStore('interrupted');
+  const held = async () => [await files.size('a.txt'), ...(await files.read('a.txt'))];
+  beforeEach(() => files.write('a.txt', Uint8Array.of(7)));
+  afterEach(jest.restoreAllMocks);
+
+  test('leaves the old file when the app is killed just before the new one is in place', async () => {
+    const { move } = File.prototype;
+    const killed = jest.spyOn(File.prototype, 'move').mockImplementation(async function (to, how) {
+      if (how?.overwrite && to.exists) to.delete();
+      if (to.name === 'a.txt') throw new Error('Killed');
+      return move.call(this, to, how);
+    });
+    await expect(files.write('a.txt', Uint8Array.of(8, 9))).rejects.toThrow('Killed');
+    expect(await held()).toEqual([1, 7]);
+
+    killed.mockRestore();
+    await files.write('a.txt', Uint8Array.of(8, 9));
+    expect(await held()).toEqual([2, 8, 9]);
+    await files.remove('a.txt');
+    expect(await files.size('a.txt')).toBeNull();
+  });
+
+  test('fails and leaves the old file when the disk fills up', async () => {
+    // As on Android, where only a handle tries again after a short write and so meets the error.
+    jest.spyOn(File.prototype, 'write').mockImplementation(async function (bytes) {
+      this.writeSync(bytes.subarray(0, 1));
+    });
+    const close = jest.fn();
+    jest
+      .spyOn(File.prototype, 'open')
+      .mockReturnValue({ writeBytes: () => Promise.reject(new Error('No space left')), close });
+    await expect(files.write('a.txt', Uint8Array.of(8, 9))).rejects.toThrow('No space');
+    expect(await held()).toEqual([1, 7]);
+    expect(close).toHaveBeenCalled();
+  });
 });

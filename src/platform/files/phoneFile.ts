@@ -1,5 +1,5 @@
-import { FileMode, type File } from 'expo-file-system';
-import type { ByteSource } from './FileStore';
+import { File, FileMode, type Directory } from 'expo-file-system';
+import type { ByteSink, ByteSource } from './FileStore';
 
 export function phoneSource(file: File): ByteSource {
   return {
@@ -14,4 +14,14 @@ export function phoneSource(file: File): ByteSource {
       }
     },
   };
+}
+
+export function phoneSink(file: File): ByteSink {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+}
+
+export function filesIn(folder: Directory): File[] {
+  return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
 }
