@@ -13,7 +13,15 @@ export function openMeteo(address: string, timeout = 8 * SECOND): WeatherSource 
     async getWeather({ name, latitude, longitude }) {
       const searchParams = { latitude, longitude, current: 'temperature_2m,weather_code,is_day' };
       const { current } = reply.parse(
-        await ky.get(address, { searchParams, timeout, totalTimeout: timeout, retry: 0 }).json(),
+        await ky
+          .get(address, {
+            searchParams,
+            timeout,
+            totalTimeout: timeout,
+            retry: 0,
+            credentials: 'omit',
+          })
+          .json(),
       );
       return {
         name,
