@@ -2,8 +2,10 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { catchUp } from '@/app/catchUp';
 import { defineBackgroundWork } from '@/platform/background';
+import { clearLeftoversSoon } from '@/platform/leftovers';
 import { followZoneChanges } from '@/platform/zone';
 
 defineBackgroundWork(catchUp);
 followZoneChanges();
+clearLeftoversSoon();
 registerRootComponent(App);

@@ -17,9 +17,19 @@ export async function shareFile({ uri, name, mimeType }: Outbound): Promise<Hand
   return 'unknown';
 }
 
-/** Copies the file to a folder of the user's choice. Null where there are no folders. */
+/** How Android and iOS say that the picker was closed. */
+const CLOSED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+/** Moves the file to a folder of the user's choice. Null where there are no folders. */
 export const saveToFolder: ((file: Outbound) => Promise<HandOver>) | null = async ({ uri }) => {
-  const folder = await Directory.pickDirectoryAsync().catch(() => null);
-  await (folder && new File(uri).copy(folder));
-  return folder ? 'done' : 'cancelled';
+  const file = new File(uri);
+  try {
+    await file.copy(await Directory.pickDirectoryAsync());
+    return 'done';
+  } catch (error) {
+    if (CLOSED.includes((error as { code: string }).code)) return 'cancelled';
+    throw error;
+  } finally {
+    file.delete();
+  }
 };
