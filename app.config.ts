@@ -50,10 +50,15 @@ const config: ExpoConfig = {
     },
     blockedPermissions: blocked.map((name) => `android.permission.${name}`),
   },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   web: { bundler: 'metro', output: 'single', themeColor: NIGHT },
   locales: { en: { ios: asks.en }, ru: { ios: asks.ru } },
   plugins: [
+    './plugins/withFewerNeeds',
     './plugins/withNoDeviceTransfer',
     '@react-native-community/datetimepicker',
     'expo-background-task',
@@ -67,11 +72,14 @@ const config: ExpoConfig = {
         photosPermission: asks.en.NSPhotoLibraryUsageDescription,
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'ru'] }],
+    // A phone set to Arabic or Hebrew gets the English interface, which must not be mirrored.
+    ['expo-localization', { supportedLocales: ['en', 'ru'], supportsRTL: false }],
     [
       'expo-media-library',
       {
         granularPermissions: ['photo'],
+        // The finish form explains limited access itself.
+        preventAutomaticLimitedAccessAlert: true,
         photosPermission: asks.en.NSPhotoLibraryUsageDescription,
         savePhotosPermission: asks.en.NSPhotoLibraryAddUsageDescription,
       },
