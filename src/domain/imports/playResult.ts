@@ -2,7 +2,7 @@ import type { Zone } from 'luxon';
 import type { Scoring } from '../games/game';
 import { ME } from '../players/player';
 import { blankSeat, tableResult, type DraftSeat, type TableResult } from '../sessions/draft';
-import { MINUTE } from '../time/clock';
+import { DAY, MINUTE } from '../time/clock';
 import type { OutsidePlay } from './reading';
 
 export interface Instants {
@@ -12,20 +12,36 @@ export interface Instants {
   endUtcOffset: number;
 }
 
+export type OffsetAt = (instant: number) => number;
+
+/** Asking a zone is slow, so it is asked once a day of history, and more only where the clocks changed. */
+export function offsetsIn(zone: Zone): OffsetAt {
+  const byDay = new Map<number, number>();
+  const atStartOf = (day: number): number => {
+    if (!byDay.has(day)) byDay.set(day, zone.offset(day * DAY));
+    return byDay.get(day)!;
+  };
+  return (instant) => {
+    const day = Math.floor(instant / DAY);
+    const offset = atStartOf(day);
+    return offset === atStartOf(day + 1) ? offset : zone.offset(instant);
+  };
+}
+
 /** A file's times are on the wall clock. Unless it gives an offset, they are taken as this zone's. */
 export function instantsOf(
   { day, time, utcOffset: given, activeMs }: OutsidePlay,
-  zone: Zone,
+  offsetAt: OffsetAt,
 ): Instants {
   const wall = Date.parse(day) + (time ? time.hour * 60 + time.minute : 12 * 60) * MINUTE;
-  const utcOffset = given ?? zone.offset(wall - zone.offset(wall) * MINUTE);
+  const utcOffset = given ?? offsetAt(wall - offsetAt(wall) * MINUTE);
   const startedAt = time ? wall - utcOffset * MINUTE : null;
   const endedAt = startedAt === null || activeMs === null ? null : startedAt + activeMs;
   return {
     startedAt,
     endedAt,
     utcOffset,
-    endUtcOffset: given ?? (endedAt === null ? utcOffset : zone.offset(endedAt)),
+    endUtcOffset: given ?? (endedAt === null ? utcOffset : offsetAt(endedAt)),
   };
 }
 

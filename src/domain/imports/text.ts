@@ -27,8 +27,8 @@ export function fileText(bytes: Uint8Array, chosen?: CodePage): FileText {
     throw new Unreadable('archive');
   const unicode = legacyHookDecode(bytes);
   // A stray bad byte in a file that is otherwise UTF-8 does not make it another encoding.
-  const legacy =
-    !getBOMEncoding(bytes) && count(unicode, /\ufffd/g) > count(unicode, /[^\0-\x7f\ufffd]/g);
+  const bad = getBOMEncoding(bytes) ? 0 : count(unicode, /\ufffd/g);
+  const legacy = bad > 0 && bad > count(unicode, /[^\0-\x7f\ufffd]/g);
   const codePage = legacy ? (chosen ?? likelyCodePage(bytes)) : null;
   const text = codePage ? legacyHookDecode(bytes, codePage) : unicode;
   if (/[\0-\x08]/.test(text)) throw new Unreadable('notText');

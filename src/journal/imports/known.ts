@@ -13,12 +13,14 @@ export interface KnownSession {
   activeMs: number | null;
 }
 
+/** Our ids by one source's, and the records for which that source has a real id. */
+type SourceLinks = Record<Subject, Map<string, string>> & { claimed: Set<string> };
+
 /** What other apps call our records, both ways round. */
 export class Links {
   /** Those made since it was read. */
   readonly added: Link[] = [];
-  private readonly locals = new Map<string, string>();
-  private readonly claims = new Set<string>();
+  private readonly sources = new Map<string, SourceLinks>();
 
   constructor(readonly stored: readonly Link[]) {
     stored.forEach((link) => this.note(link));
@@ -26,12 +28,12 @@ export class Links {
 
   /** It may name a record that has been deleted since. */
   localId(subject: Subject, source: string, outsideId: string): string | undefined {
-    return this.locals.get(`${subject} ${source} ${outsideId}`);
+    return this.of(source)[subject].get(outsideId);
   }
 
   /** Whether this source has a real id for the record, which then cannot be another of its records. */
   isClaimed(localId: string, source: string): boolean {
-    return this.claims.has(`${source} ${localId}`);
+    return this.of(source).claimed.has(localId);
   }
 
   add(link: Link): void {
@@ -41,8 +43,20 @@ export class Links {
   }
 
   private note({ subject, source, outsideId, localId }: Link): void {
-    this.locals.set(`${subject} ${source} ${outsideId}`, localId);
-    if (!isMadeId(outsideId)) this.claims.add(`${source} ${localId}`);
+    const links = this.of(source);
+    links[subject].set(outsideId, localId);
+    if (!isMadeId(outsideId)) links.claimed.add(localId);
+  }
+
+  private of(source: string): SourceLinks {
+    if (!this.sources.has(source))
+      this.sources.set(source, {
+        game: new Map(),
+        player: new Map(),
+        session: new Map(),
+        claimed: new Set(),
+      });
+    return this.sources.get(source)!;
   }
 }
 

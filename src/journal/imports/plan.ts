@@ -1,4 +1,5 @@
 import type { gameGenres, gameTags, moments, players, seats } from '@/db/schema';
+import type { OffsetAt } from '@/domain/imports/playResult';
 import type { RowFlaw } from '@/domain/imports/reading';
 import type { Game } from '../games/gameChoices';
 import type { World } from '../journal';
@@ -44,6 +45,7 @@ export interface Plan {
 
 export interface Planning {
   world: World;
+  offsetAt: OffsetAt;
   importId: string;
   known: Known;
   plan: Plan;

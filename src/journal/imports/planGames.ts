@@ -159,6 +159,7 @@ export function planPriorTime(
     });
     links.add({ ...seen, localId: game.id });
   }
+  if (totals.size === 0) return;
   const loggedMs = new Map<string, number>();
   for (const { gameId, activeMs } of sessions.byId.values()) {
     loggedMs.set(gameId, (loggedMs.get(gameId) ?? 0) + (activeMs ?? 0));

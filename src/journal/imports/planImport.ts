@@ -1,3 +1,4 @@
+import { offsetsIn } from '@/domain/imports/playResult';
 import type { Reading } from '@/domain/imports/reading';
 import type { Reader } from '../journal';
 import { readKnown } from './known';
@@ -18,7 +19,13 @@ export async function planImport(
   choices: ImportChoices,
 ): Promise<Planned> {
   const known = await readKnown(reader);
-  const planning: Planning = { world: reader, importId: reader.newId(), known, plan: emptyPlan() };
+  const planning: Planning = {
+    world: reader,
+    offsetAt: offsetsIn(reader.clock.zone()),
+    importId: reader.newId(),
+    known,
+    plan: emptyPlan(),
+  };
   const me = readings.map((reading, file) => {
     const chosen = choices.me?.[file];
     const mine = chosen === undefined ? knownMe(known, reading) : chosen;

@@ -33,10 +33,11 @@ function seated(
 }
 
 function addSession(
-  { world, importId, plan }: Planning,
+  { world, offsetAt, importId, plan }: Planning,
   play: OutsidePlay,
   game: Game,
   table: DraftSeat[],
+  file: number,
 ): KnownSession {
   const usual = play.scoring ?? game.scoring;
   // "No points" would throw away the scores that were written down all the same.
@@ -48,7 +49,7 @@ function addSession(
   const session = { id, gameId: game.id, day: play.day, activeMs: play.activeMs };
   plan.sessions.push({
     ...session,
-    ...instantsOf(play, world.clock.zone()),
+    ...instantsOf(play, offsetAt),
     ...result,
     scoring,
     pauses: [],
@@ -65,7 +66,12 @@ function addSession(
     createdAt: world.clock.now(),
     editedAt: null,
   });
-  seats.forEach((seat, position) => plan.seats.push({ ...seat, sessionId: id, position }));
+  seats.forEach((seat, position) => {
+    plan.seats.push(Object.assign(seat, { sessionId: id, position }));
+    const text = table[position]?.scoreText;
+    if (text && seat.score === null && parseScore(text) === 'invalid')
+      plan.flaws.push({ file, row: play.row, flaw: 'badScore', text });
+  });
   play.moments?.forEach((moment, position) =>
     plan.moments.push({ ...moment, sessionId: id, position }),
   );
@@ -92,6 +98,7 @@ export function planSessions(
 
   // How many sessions of a game and day came from elsewhere. Each can be the twin of one play.
   const twinsLeft = new Map<string, number>();
+  const hadSessions = known.sessions.byId.size > 0;
   const hasTwin = (play: OutsidePlay, gameId: string): boolean => {
     const key = dayKey({ gameId, day: play.day });
     const foreign = ({ id }: KnownSession): boolean =>
@@ -109,15 +116,11 @@ export function planSessions(
     else if (play.day > lastDay)
       plan.flaws.push({ file, row: play.row, flaw: 'future', text: `${game.title} ${play.day}` });
     else {
-      if (hasTwin(play, game.id)) {
+      if (hadSessions && hasTwin(play, game.id)) {
         plan.duplicates.push({ title: game.title, day: play.day });
         if (!withDuplicates) continue;
       }
-      for (const { scoreText: text } of play.seats) {
-        if (parseScore(text) === 'invalid')
-          plan.flaws.push({ file, row: play.row, flaw: 'badScore', text });
-      }
-      const session = addSession(planning, play, game, seated(play, matched.players, names));
+      const session = addSession(planning, play, game, seated(play, matched.players, names), file);
       known.sessions.put(session);
       known.links.add({ subject: 'session', source, outsideId: play.id, localId: session.id });
     }

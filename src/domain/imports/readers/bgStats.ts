@@ -7,14 +7,8 @@ import { ratingOf } from '../amounts';
 import { readDate } from '../dates';
 import { madeId, numbering, type OutsideGame, type OutsidePlay, type Reading } from '../reading';
 import { Unreadable } from '../unreadable';
+import { amount, flag, text } from './fields';
 
-// Almost any field can be missing or of another type, and one such must not cost the whole record.
-const text = z.union([z.string().trim(), z.number().transform(String)]).catch('');
-const amount = z.coerce.number().catch(0);
-const flag = z
-  .unknown()
-  .optional()
-  .transform((value) => [true, 1, '1', 'true'].includes(value as never));
 const records = z.array(z.unknown());
 
 const named = z.object({ id: text, uuid: text, name: text });
@@ -40,7 +34,10 @@ const play = z.object({
   comments: text,
   board: text,
   scoringSetting: amount,
-  expansionPlays: z.array(z.object({ gameRefId: text })).catch([]),
+  expansionPlays: z
+    .array(z.object({ gameRefId: text }))
+    .default([])
+    .catch([]),
   playerScores: z
     .array(z.object({ playerRefId: text, score: text, winner: flag, team: text, role: text }))
     .nullish(),

@@ -7,9 +7,8 @@ import { readDate } from '../dates';
 import { madeId, numbering, type OutsideGame, type OutsidePlayer, type Reading } from '../reading';
 import { MOST_RECORDS, Unreadable } from '../unreadable';
 import { isGuest, kindWords, meaning } from '../words';
+import { amount, text } from './fields';
 
-const text = z.string().trim().catch('');
-const amount = z.coerce.number().nonnegative().catch(0);
 const seat = z.object({ username: text, name: text, score: text, win: text });
 const play = z.object({
   id: text,
@@ -67,7 +66,7 @@ function accountsByName(seats: z.infer<typeof seat>[]): Map<string, string | nul
 export function readBggPlays(xml: string): Reading {
   const file = parse(xml);
   const records = file.flatMap((page) => page.play).map((record) => play.safeParse(record).data);
-  if (records.reduce((sum, it) => sum + (it?.quantity || 1), 0) > MOST_RECORDS)
+  if (records.reduce((sum, it) => sum + Math.max(1, it?.quantity ?? 1), 0) > MOST_RECORDS)
     throw new Unreadable('tooMany');
   const accounts = accountsByName(records.flatMap((it) => it?.players.player ?? []));
   const games = new Map<string, OutsideGame>();
