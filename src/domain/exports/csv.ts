@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import type { DecimalMark } from '../imports/amounts';
 
 export type Cell = string | number | null | undefined;
 
@@ -9,7 +10,7 @@ const FORMULA = /^(?!-\d+([.,]\d+)?$)'*[=+\-@\t\r]/;
  * With the byte order mark that makes Excel read it as UTF-8. Where the decimal mark is a comma,
  * spreadsheets expect semicolons between the cells.
  */
-export function spreadsheet(headings: string[], rows: Cell[][], decimalMark: '.' | ','): string {
+export function spreadsheet(headings: string[], rows: Cell[][], decimalMark: DecimalMark): string {
   const data = rows.map((row) =>
     row.map((cell) =>
       typeof cell === 'number' ? String(cell).replace('.', decimalMark) : (cell ?? ''),

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '../time/clock';
+import { readDate } from './dates';
 
 export const lengthUnits = { minutes: MINUTE, hours: HOUR, seconds: SECOND };
 export type LengthUnit = keyof typeof lengthUnits;
@@ -11,12 +12,38 @@ const unitWords: [RegExp, number][] = [
   [/^(s|secs?|seconds?|с|сек|секунд[аы]?)$/, SECOND],
 ];
 
-/** `1.5`, `1,5`, `1,200` or `1 200`. */
-export function readNumber(text: string): number | null {
-  const plain = text.replace(/\s/g, '');
-  const grouped = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(plain);
-  const figures = grouped ? plain.replace(/,/g, '') : plain.replace(',', '.');
-  return /^-?(\d{1,12}(\.\d*)?|\.\d+)$/.test(figures) ? Number(figures) : null;
+export type DecimalMark = '.' | ',';
+
+/** By decimal mark: a number whose thousands are grouped with the other one. */
+const GROUPED: Record<DecimalMark, RegExp> = {
+  '.': /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/,
+  ',': /^-?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/,
+};
+
+/** `1.5`, `1,5`, `1 200` or `−4`. The mark decides only what `1,200` and `1.200` are. */
+export function readNumber(text: string, mark: DecimalMark = '.'): number | null {
+  if (text.length > LONGEST_AMOUNT) return null;
+  const plain = text
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/^[−–](.+)|(.+)-$/, '-$1$2');
+  const ungrouped = GROUPED[mark].test(plain)
+    ? plain.replaceAll(mark === '.' ? ',' : '.', '')
+    : plain;
+  const figures = ungrouped.replace(',', '.');
+  return /^-?(\d{1,12}(\.\d*)?|\.\d+)(e[+-]0?\d)?$/i.test(figures) ? Number(figures) : null;
+}
+
+/** A cell that is one number, written so that it can be read only one way. Any other stays as it is. */
+export function plainNumber(text: string, mark: DecimalMark): string {
+  return String(readNumber(text, mark) ?? text);
+}
+
+/** The mark that most of these cells leave no doubt about, as `987.5` and `1.234,5` do. */
+export function decimalMarkIn(cells: readonly string[]): DecimalMark | null {
+  const marks = cells.map((cell) => cell.match(/^-?\d+(?:[.,]\d{3})*([.,])(?:\d\d?|\d{4,})$/)?.[1]);
+  const lead = marks.reduce((sum, mark) => sum + Number(mark === '.') - Number(mark === ','), 0);
+  return lead === 0 ? null : lead > 0 ? '.' : ',';
 }
 
 function spelledOut(text: string): number | null {
@@ -55,5 +82,8 @@ export function ratingOf(value: number | null | undefined, best: number): number
 
 /** From `2019`, `-2200` or a whole date. Zero is unknown. */
 export function yearOf(text: string): number | null {
-  return Number(text.match(/^-?\d{1,4}$|\b(?:19|20)\d\d\b/)?.[0]) || null;
+  return (
+    Number(text.match(/^-?\d{1,4}$|\b(?:19|20)\d\d\b/)?.[0] ?? readDate(text)?.day.slice(0, 4)) ||
+    null
+  );
 }

@@ -53,7 +53,7 @@ export const outcomeWords: Words<Outcome> = {
   none: /^(none|no result|nobody|no one|никто)$/,
 };
 
-export const isMe = (name: string): boolean => /^(me|myself|я)$/.test(fold(name));
+export const isMe = (name: string): boolean => /^(me|myself|я)\.?$/.test(fold(name));
 export const isGuest = (name: string): boolean =>
   /^(anonymous( player)?|guest|гость|аноним)( \d+)?$/.test(fold(name));
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { blankSeat, type DraftSeat } from '../../sessions/draft';
 import { fold } from '../../text/fold';
 import { MINUTE } from '../../time/clock';
+import { plainNumber } from '../amounts';
 import { readDate } from '../dates';
 import { madeId, numbering, type OutsideGame, type OutsidePlayer, type Reading } from '../reading';
 import { MOST_RECORDS, Unreadable } from '../unreadable';
@@ -79,7 +80,11 @@ export function readBggPlays(xml: string): Reading {
     const guest = !username && (name === '' || isGuest(name));
     const id = username ? userId(username) : (accounts.get(fold(name)) ?? madeId(fold(name)));
     if (!guest && !players.has(id)) players.set(id, { id, name: name || username });
-    return { ...blankSeat(guest ? null : id), scoreText: score, winner: win === '1' };
+    return {
+      ...blankSeat(guest ? null : id),
+      scoreText: plainNumber(score, '.'),
+      winner: win === '1',
+    };
   };
 
   records.forEach((it, index) => {

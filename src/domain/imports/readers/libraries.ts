@@ -2,19 +2,21 @@ import { z } from 'zod';
 import type { GameStatus } from '../../games/game';
 import { fold } from '../../text/fold';
 import { MINUTE } from '../../time/clock';
-import { ratingOf, readLength, readNumber, yearOf } from '../amounts';
+import { plainNumber, ratingOf, readLength, readNumber, yearOf } from '../amounts';
 import { library, madeId, type OutsideGame, type Reading, type Source } from '../reading';
-import type { Grid } from '../sheet/grid';
+import { decimalMarkOf, type Grid } from '../sheet/grid';
 import { oneEach, reporter, type Reporter } from '../sheet/sheetGames';
 import { genresIn, meaning, statusWords, TOTALS } from '../words';
 
-/** The first filled cell under any of these headings. Case and spaces are ignored. */
+/** The first filled cell under any of these headings. Case, spaces and underscores are ignored. */
 type Cell = (...headings: string[]) => string;
 
 interface LibraryFormat {
   source: Source;
   /** It has one heading of each group. */
   known: string[][];
+  /** The headings over numbers, which a spreadsheet may have saved in its own way. */
+  numbers: string[];
   /** An empty id is made from the title. */
   game(cell: Cell, report: Reporter): OutsideGame;
 }
@@ -23,15 +25,20 @@ function minutes(text: string, unit: 'seconds' | 'hours', report: Reporter): num
   return (report(text, (it) => readLength(it, unit), 'badLength') ?? 0) / MINUTE;
 }
 
+function rating(text: string, best: number, report: Reporter): number | null {
+  return readNumber(text) === 0 ? null : report(text, (it) => ratingOf(readNumber(it), best));
+}
+
 const bggCollection: LibraryFormat = {
   source: 'bgg',
   known: [['objectname'], ['objectid']],
-  game: (cell) => ({
+  numbers: ['rating', 'numplays', 'yearpublished'],
+  game: (cell, report) => ({
     id: cell('objectid'),
     title: cell('objectname'),
     kind: 'board',
     status: Number(cell('numplays')) > 0 ? 'playing' : 'backlog',
-    rating: ratingOf(readNumber(cell('rating')), 10),
+    rating: rating(cell('rating'), 10, report),
     year: yearOf(cell('yearpublished')),
   }),
 };
@@ -46,6 +53,7 @@ const ticks: [GameStatus, string[]][] = [
 const howLongToBeat: LibraryFormat = {
   source: 'hltb',
   known: [['Title'], ['Backlog'], ['Main Story']],
+  numbers: ['Review'],
   game(cell, report) {
     const time = (heading: string): number => minutes(cell(heading), 'hours', report);
     return {
@@ -54,7 +62,7 @@ const howLongToBeat: LibraryFormat = {
       kind: 'video',
       platform: cell('Platform'),
       status: ticks.find(([, headings]) => cell(...headings))?.[0] ?? 'backlog',
-      rating: ratingOf(readNumber(cell('Review')), 100),
+      rating: rating(cell('Review'), 100, report),
       // The times overlap: finishing everything includes the story.
       lifetimeMinutes:
         time('Progress') || Math.max(...['Main Story', 'Main + Extras', 'Completionist'].map(time)),
@@ -74,6 +82,7 @@ const PLAYNITE_ONLY = [
 const playnite: LibraryFormat = {
   source: 'playnite',
   known: [['Name'], ['Time Played', 'Playtime']],
+  numbers: ['User Score', 'Release Year'],
   game: (cell, report) => ({
     id: cell('Id').toLowerCase(),
     title: cell('Name'),
@@ -83,7 +92,7 @@ const playnite: LibraryFormat = {
     year: yearOf(cell('Release Date', 'Release Year')),
     genres: genresIn(cell('Genres')),
     status: meaning(statusWords, cell('Completion Status')),
-    rating: ratingOf(readNumber(cell('User Score')), 100),
+    rating: rating(cell('User Score'), 100, report),
     lifetimeMinutes: minutes(cell('Time Played', 'Playtime'), 'seconds', report),
   }),
 };
@@ -110,6 +119,7 @@ function inJson<T>(shape: z.ZodType<T>): (text: string) => T | null {
 const grouvee: LibraryFormat = {
   source: 'grouvee',
   known: [['name'], ['shelves'], ['giantbomb_id']],
+  numbers: ['rating'],
   game(cell, report) {
     const names = (heading: string): string[] => report(cell(heading), inJson(keys)) ?? [];
     const played = report(cell('dates'), inJson(playthroughs), 'badLength') ?? [];
@@ -123,20 +133,23 @@ const grouvee: LibraryFormat = {
       year: yearOf(cell('release_date')),
       genres: genresIn(names('genres').join(', ')),
       status: shelves.find(([, shelf]) => shelved.includes(shelf))?.[0] ?? 'backlog',
-      rating: ratingOf(readNumber(cell('rating')), 5),
+      rating: rating(cell('rating'), 5, report),
       lifetimeMinutes: played.reduce((sum, it) => sum + it.seconds_played, 0) / 60,
     };
   },
 };
 
-const key = (heading: string): string => heading.toLowerCase().replace(/\s/g, '');
+const key = (heading: string): string => heading.toLowerCase().replace(/[\s_]/g, '');
 
 /** The games of another app's library, or null when the sheet is not one. */
-export function readLibrary({ headings, rows, flaws: gridFlaws }: Grid): Reading | null {
+export function readLibrary(grid: Grid): Reading | null {
+  const { headings, rows } = grid;
   const columns = new Map<string, number[]>();
   headings
     .map(key)
     .forEach((heading, at) => columns.set(heading, [...(columns.get(heading) ?? []), at]));
+  const under = (wanted: string[]): number[] =>
+    wanted.flatMap((heading) => columns.get(key(heading)) ?? []);
   // A sheet of plays may well have "Name" and "Playtime". No library has a plain "Date".
   if (columns.has('date')) return null;
   const format = [bggCollection, howLongToBeat, grouvee, playnite].find(({ known }) =>
@@ -146,19 +159,20 @@ export function readLibrary({ headings, rows, flaws: gridFlaws }: Grid): Reading
   // Anyone's own list may have "Name" and "Playtime" too, and then the time is not in seconds.
   const inSeconds = (at: number): boolean =>
     rows.some(({ cells }) => /^\d{4,}$/.test(cells[at] ?? ''));
-  const timeColumns = ['timeplayed', 'playtime'].flatMap((heading) => columns.get(heading) ?? []);
+  const timeColumns = under(['Time Played', 'Playtime']);
   if (
     format === playnite &&
     !PLAYNITE_ONLY.some((it) => columns.has(key(it))) &&
     !timeColumns.some(inSeconds)
   )
     return null;
-  const flaws = [...gridFlaws];
+  const numeric = under(format.numbers);
+  const mark = decimalMarkOf(grid, numeric);
+  const flaws = [...grid.flaws];
   const games = rows.flatMap(({ number: row, cells }) => {
     const cell: Cell = (...wanted) =>
-      wanted
-        .flatMap((heading) => columns.get(key(heading)) ?? [])
-        .map((at) => cells[at])
+      under(wanted)
+        .map((at) => (numeric.includes(at) ? plainNumber(cells[at] ?? '', mark) : cells[at]))
         .find(Boolean) ?? '';
     const game = format.game(cell, reporter(flaws, row));
     const titled = game.title !== '' && !(row === rows.at(-1)?.number && TOTALS.test(game.title));

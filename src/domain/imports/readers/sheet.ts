@@ -82,8 +82,7 @@ export function readSheet(grid: Grid, layout: Layout, kind: GameKind): Reading {
     const { row } = cells;
     const date = readDate(cells.one('date'), dateOrder);
     const titled =
-      cells.one('game') !== '' &&
-      (date || roles.includes('gameId') || !TOTALS.test(cells.one('game')));
+      cells.one('game') !== '' && (date || cells.one('gameId') || !TOTALS.test(cells.one('game')));
     if (!titled || (roles.includes('date') && !date)) {
       const text = grid.rows[index]!.cells.filter(Boolean).join(', ');
       return void flaws.push({ row, flaw: titled ? 'badDate' : 'noGame', text });

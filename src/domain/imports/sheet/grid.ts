@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { decimalMarkIn, type DecimalMark } from '../amounts';
 import type { RowFlaw } from '../reading';
 import { MOST_RECORDS, Unreadable } from '../unreadable';
 import { readDate } from '../dates';
@@ -14,6 +15,8 @@ export interface Row {
 export interface Grid {
   headings: string[];
   rows: Row[];
+  /** What a spreadsheet with this delimiter writes. */
+  usualMark: DecimalMark;
   flaws: RowFlaw[];
 }
 
@@ -62,6 +65,15 @@ function cellOf(raw: string): string {
   return /^([-–—]+|n\/a)$/i.test(cell) ? '' : cell.replace(/^'(?='*[=+\-@])/, '');
 }
 
+export function columnOf({ rows }: Grid, column: number): string[] {
+  return rows.flatMap(({ cells }) => cells[column] || []);
+}
+
+/** Settled from these columns of numbers, or from the delimiter when they cannot tell. */
+export function decimalMarkOf(grid: Grid, columns: readonly number[]): DecimalMark {
+  return decimalMarkIn(columns.flatMap((column) => columnOf(grid, column))) ?? grid.usualMark;
+}
+
 export function readGrid(text: string): Grid {
   const { delimiter, at } = findHeadings(text);
   // A file typed by hand has a space after each comma, which would hide the quotation mark after it.
@@ -78,7 +90,7 @@ export function readGrid(text: string): Grid {
   if (width > MOST_COLUMNS) throw new Unreadable('unknown');
   const headings =
     at === null ? Array<string>(width).fill('') : data[at]!.map((cell) => cell.trim());
-  const grid: Grid = { headings, rows: [], flaws: [] };
+  const grid: Grid = { headings, rows: [], usualMark: delimiter === ';' ? ',' : '.', flaws: [] };
   const repeated = headings.join();
   for (let index = (at ?? -1) + 1; index < data.length; index++) {
     const cells = data[index]!.map(cellOf);

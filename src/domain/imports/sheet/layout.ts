@@ -1,8 +1,8 @@
 import { fold } from '../../text/fold';
 import { HOUR } from '../../time/clock';
-import { lengthUnits, readLength, readNumber, type LengthUnit } from '../amounts';
+import { lengthUnits, plainNumber, readLength, readNumber, type LengthUnit } from '../amounts';
 import { dateOrderOf, readDate, readTime, type DateOrder } from '../dates';
-import type { Grid } from './grid';
+import { columnOf, decimalMarkOf, type Grid } from './grid';
 import { roleOfHeading, type HeadingRole, type Role } from './roles';
 
 /** What the user has settled about a sheet. */
@@ -47,12 +47,18 @@ const repeating: readonly Role[] = [
   'hours',
 ];
 
+const numbers: readonly Role[] = [
+  'score',
+  'scoreOf',
+  'minutes',
+  'hours',
+  'prior',
+  'rating',
+  'year',
+];
+
 export function isLength(role: string | null): role is LengthUnit {
   return role !== null && role in lengthUnits;
-}
-
-function columnOf({ rows }: Grid, column: number): string[] {
-  return rows.flatMap(({ cells }) => cells[column] || []);
 }
 
 function settle(
@@ -147,14 +153,23 @@ export interface Cells {
   all(role: Role): string[];
   /** The first that is not empty. */
   one(role: Role): string;
+  /** Takes the sheet's own way of writing numbers out of a text that is one. */
+  plain: (text: string) => string;
 }
 
-export function cellsOf({ rows }: Grid, { roles }: Layout): Cells[] {
+export function cellsOf(grid: Grid, { roles }: Layout): Cells[] {
   const columns = new Map<Role | null, number[]>();
   roles.forEach((role, column) => columns.set(role, [...(columns.get(role) ?? []), column]));
-  return rows.map(({ number, cells }) => {
+  const mark = decimalMarkOf(
+    grid,
+    numbers.flatMap((role) => columns.get(role) ?? []),
+  );
+  const plain = (text: string): string => plainNumber(text, mark);
+  return grid.rows.map(({ number, cells }) => {
     const all = (role: Role): string[] =>
-      (columns.get(role) ?? []).map((column) => cells[column] ?? '');
-    return { row: number, all, one: (role) => all(role).find(Boolean) ?? '' };
+      (columns.get(role) ?? []).map((column) =>
+        numbers.includes(role) ? plain(cells[column] ?? '') : (cells[column] ?? ''),
+      );
+    return { row: number, all, plain, one: (role) => all(role).find(Boolean) ?? '' };
   });
 }

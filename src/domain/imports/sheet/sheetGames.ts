@@ -34,11 +34,12 @@ export function lengthOf(cells: Cells, report: Reporter, longestMs = Infinity): 
   return (inParts ? hours + minutes : minutes || hours || seconds) || null;
 }
 
-/** `8`, `4/5` or, in a column that goes past ten, `85`. Zero is a rating. */
+/** `8`, `4/5` or, in a column that is mostly past ten, `85`. Zero is a rating. */
 function ratingReader(rows: Cells[]): (text: string) => number | null {
-  const usualBest = rows.some((cells) => (readNumber(cells.one('rating')) ?? 0) > 10) ? 100 : 10;
+  const given = rows.flatMap((cells) => readNumber(cells.one('rating')) || []);
+  const usualBest = given.filter((rating) => rating > 10).length * 2 > given.length ? 100 : 10;
   return (text) => {
-    const [value = null, best = usualBest] = text.split('/').map(readNumber);
+    const [value = null, best = usualBest] = text.split('/').map((part) => readNumber(part));
     return value !== null && best && value >= 0 && value <= best
       ? Math.round((value * 10) / best)
       : null;

@@ -26,12 +26,12 @@ function seatNamed(name: string, scoreText = ''): NamedSeat {
 }
 
 /** `Ann`, `Ann (113)`, `Ann: 113` or `Ann (Wizard)`. */
-function seatOf(item: string): NamedSeat {
+function seatOf({ plain }: Cells, item: string): NamedSeat {
   const [, name, ...rest] = item.match(WITH_SCORE) ?? [];
   const extra = rest.find((part) => part !== undefined) ?? '';
   if (!name?.trim()) return seatNamed(item);
   const scored = parseScore(extra) !== 'invalid';
-  return { ...seatNamed(name.trim(), scored ? extra : ''), role: scored ? null : extra };
+  return { ...seatNamed(name.trim(), scored ? plain(extra) : ''), role: scored ? null : extra };
 }
 
 /** One column a player, with the nth score, team and so on going to the nth player. */
@@ -44,7 +44,7 @@ function inColumns(cells: Cells, names: string[]): NamedSeat[] {
     if (!name && !id) return [];
     const seat = id
       ? { ...(id === GUEST_ID ? blankSeat(null, name) : blankSeat(id)), name }
-      : seatOf(name);
+      : seatOf(cells, name);
     const team = readNumber(teams?.[at] ?? '');
     return {
       ...seat,
@@ -59,8 +59,11 @@ function inColumns(cells: Cells, names: string[]): NamedSeat[] {
 function seatsOf(cells: Cells, scoreHeadings: string[]): NamedSeat[] {
   const names = cells.all('players');
   if (names.length > 1 || cells.all('playerId').length > 0) return inColumns(cells, names);
-  const seats = listed(names[0] ?? '').map(seatOf);
-  const opponents = cells.all('opponents').flatMap(listed).map(seatOf);
+  const seats = listed(names[0] ?? '').map((item) => seatOf(cells, item));
+  const opponents = cells
+    .all('opponents')
+    .flatMap(listed)
+    .map((item) => seatOf(cells, item));
   const mine = seats.length === 0 && (opponents.length > 0 || scoreHeadings.length === 0);
   const table = [...(mine ? [seatNamed(ME)] : seats), ...opponents];
   cells.all('scoreOf').forEach((scoreText, at) => {
@@ -91,7 +94,7 @@ export function sheetTable(cells: Cells, scoreHeadings: string[]): SheetTable {
   const seats = seatsOf(cells, scoreHeadings);
   const table: SheetTable = { seats, outcome: meaning(outcomeWords, cells.one('result')) };
   for (const item of cells.all('winner').flatMap(listed)) {
-    const winner = seatOf(item);
+    const winner = seatOf(cells, item);
     const seat = seats.find(
       ({ playerId, name }) => playerId === winner.playerId || fold(name) === fold(winner.name),
     );
