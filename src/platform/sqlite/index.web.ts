@@ -4,6 +4,7 @@ import {
   openDatabaseAsync,
   type SQLiteDatabase,
 } from 'expo-sqlite';
+import { completePool } from './completePool';
 import { expoDriver } from './expoDriver';
 import type { OpenSqlite } from './index';
 
@@ -55,7 +56,8 @@ export const openSqlite: OpenSqlite = async (name, onElsewhere) => {
   await (tabLock ??= becomeTheOnlyTab(onElsewhere).then(() => configureWeb({})));
   // Without this the browser may clear the journal when the disk runs low.
   void navigator.storage.persist();
-  const driver = expoDriver(await openWhenFree(await name(), RETRIES));
+  const [named] = await Promise.all([name(), completePool()]);
+  const driver = expoDriver(await openWhenFree(named, RETRIES));
   await driver.exec(TUNING);
   return driver;
 };
