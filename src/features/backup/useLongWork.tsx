@@ -5,6 +5,7 @@ import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
 import { Notice } from '@/ui/states';
+import { Awake } from '../shell/Awake';
 import { causeOf } from '../shell/causeOf';
 
 export interface LongWork {
@@ -52,6 +53,7 @@ export function useLongWork(): LongWork {
       onClose={cancel}
       footer={<Button label={t.common.cancel} onPress={cancel} />}
     >
+      <Awake />
       <ProgressBar label={running.title} value={percent} max={100} />
     </Sheet>
   ) : (

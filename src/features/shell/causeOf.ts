@@ -7,7 +7,7 @@ function deepestMessage(error: unknown): string {
 }
 
 export function isStorageFull(error: unknown): boolean {
-  return /disk is full|quota|no space/i.test(deepestMessage(error));
+  return /disk is full|quota|(no|enough|out of) space/i.test(deepestMessage(error));
 }
 
 export function causeOf(error: unknown, t: Dictionary): string {
