@@ -17,10 +17,15 @@ function Stranger({ species }: { species: SpeciesId }): ReactNode {
   const t = useT();
   return (
     <Screen title={t.tavern.bestiary.stranger}>
-      <Plinth tall>
-        <Silhouette species={species} scale={4} />
-      </Plinth>
-      <EmptyState title={t.tavern.bestiary.notHere} text={t.species[species].hint} />
+      <EmptyState
+        art={
+          <Plinth tall>
+            <Silhouette species={species} scale={4} />
+          </Plinth>
+        }
+        title={t.tavern.bestiary.notHere}
+        text={t.species[species].hint}
+      />
     </Screen>
   );
 }

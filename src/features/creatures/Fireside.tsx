@@ -5,9 +5,10 @@ import { drawFire, FIRE_FRAMES, fireBox } from '@/art/room/hearth';
 import { boxAt, layOutRoom } from '@/art/room/layout';
 import { drawRoom } from '@/art/room/room';
 import { frame } from '@/ui/frame';
+import { Shapes } from '@/ui/shapes';
 import { colours, sizes } from '@/ui/tokens';
 import { Moving } from '../tavern/Moving';
-import { Painted, placed } from '../tavern/Painted';
+import { placed } from '../tavern/placed';
 import { CreatureSprite, type CreatureSpriteProps } from './CreatureSprite';
 
 const SCALE = 4;
@@ -35,7 +36,7 @@ export function Fireside(sprite: Omit<CreatureSpriteProps, 'scale'>): ReactNode 
     <View style={styles.frame}>
       <View style={styles.crop}>
         <View>
-          <Painted drawing={drawing} top={top} width={room.width} height={HEIGHT} pixel={pixel} />
+          <Shapes paths={drawing} top={top} width={room.width} height={HEIGHT} pixel={pixel} />
           <Moving box={fire} pixel={pixel} frames={FIRE_FRAMES} draw={drawFire} />
           <View style={placed(figure, pixel)}>
             <CreatureSprite {...sprite} scale={pixel} />

@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.xs,
   },
-  tall: { paddingTop: space.xxl + space.s, paddingBottom: space.m },
+  tall: { paddingTop: space.xxl + space.s, paddingBottom: space.m, paddingHorizontal: space.xxl },
   ledge: {
     position: 'absolute',
     left: 0,

@@ -36,7 +36,7 @@ export type Routes = {
   player: { id: string };
   album: { game?: string } | undefined;
   import: undefined;
-  settings: undefined;
+  settings: { section?: 'backup' } | undefined;
   about: undefined;
 };
 

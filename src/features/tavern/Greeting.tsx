@@ -16,8 +16,14 @@ import { newcomers } from './whereabouts';
 /** On a shorter screen the card says less, or it would cover the creature that it is about. */
 const ROOMY_HEIGHT = 680;
 
-/** A newcomer at the door or, until one comes, the starter's welcome. It blocks nothing. */
-export function Greeting({ residents }: { residents: readonly Resident[] }): ReactNode {
+/** A newcomer at the door or, until something is played, the starter's welcome. It blocks nothing. */
+export function Greeting({
+  residents,
+  gold,
+}: {
+  residents: readonly Resident[];
+  gold: number;
+}): ReactNode {
   const t = useT();
   const run = useCommand();
   const go = useGo();
@@ -25,7 +31,8 @@ export function Greeting({ residents }: { residents: readonly Resident[] }): Rea
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const waiting = residents.filter((it) => !it.greeted).map((it) => it.speciesId);
   const [first, ...others] = newcomers(residents);
-  if (waiting.length === 0) return null;
+  const hasPlayed = gold > 0 || residents.some(({ xp }) => xp > 0);
+  if (waiting.length === 0 || (!first && hasPlayed)) return null;
   const { welcome, arrival } = t.tavern;
   const { name, story } = t.species[first?.speciesId ?? STARTER];
   return (
@@ -56,7 +63,7 @@ export function Greeting({ residents }: { residents: readonly Resident[] }): Rea
           onPress={() => run(greet, waiting).then(() => go.to('play'))}
         />
       )}
-      {!first && roomy && (
+      {!first && (
         <Button look="quiet" label={t.backup.sample.open} onPress={() => sample.show(true)} />
       )}
     </Panel>

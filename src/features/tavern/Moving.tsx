@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Box, Drawing } from '@/art/room/canvas';
+import { Shapes } from '@/ui/shapes';
 import { Flipbook } from '../creatures/Flipbook';
 import { useIdleFrame } from '../creatures/idleClock';
-import { Painted, placed } from './Painted';
+import { placed } from './placed';
 
 interface MovingProps {
   box: Box;
@@ -18,7 +19,7 @@ const Page = memo(function Page({
   draw,
   frame,
 }: Omit<MovingProps, 'frames'> & { frame: number }): ReactNode {
-  return <Painted drawing={draw(frame)} width={box.width} height={box.height} pixel={pixel} />;
+  return <Shapes paths={draw(frame)} width={box.width} height={box.height} pixel={pixel} />;
 });
 
 /** A small picture that moves over the still room. */

@@ -11,7 +11,7 @@ import type { Resident } from '@/journal/creatures/residents';
 import { Tap } from '@/ui/Tap';
 import { useFirstDrawing } from '@/ui/useFirstDrawing';
 import { CreatureSprite } from '../creatures/CreatureSprite';
-import { placed } from './Painted';
+import { placed } from './placed';
 import { whereabouts } from './whereabouts';
 
 const SQUARE = { width: SPRITE_SIZE, height: SPRITE_SIZE };

@@ -8,8 +8,9 @@ import { boxAt, type RoomLayout } from '@/art/room/layout';
 import { drawRoom } from '@/art/room/room';
 import { drawView, VIEW_FRAMES } from '@/art/room/view';
 import type { Outlook } from '@/domain/weather/sky';
+import { Shapes } from '@/ui/shapes';
 import { Moving } from './Moving';
-import { Painted, placed } from './Painted';
+import { placed } from './placed';
 
 export interface RoomProps extends Outlook {
   layout: RoomLayout;
@@ -38,7 +39,7 @@ export const Room = memo(function Room({
   );
   return (
     <>
-      <Painted drawing={still} width={layout.width} height={layout.height} pixel={pixel} />
+      <Shapes paths={still} width={layout.width} height={layout.height} pixel={pixel} />
       <Moving box={fireBox(layout)} pixel={pixel} frames={FIRE_FRAMES} draw={drawFire} />
       {layout.windows.map((glass) => (
         <Moving key={glass.x} box={glass} pixel={pixel} frames={VIEW_FRAMES} draw={view} />
@@ -52,7 +53,7 @@ export const Room = memo(function Room({
         />
       )}
       <View style={placed(sill, pixel)}>
-        <Painted drawing={drawSill(decor)} width={sill.width} height={sill.height} pixel={pixel} />
+        <Shapes paths={drawSill(decor)} width={sill.width} height={sill.height} pixel={pixel} />
       </View>
     </>
   );

@@ -10,7 +10,7 @@ import type { Resident } from '@/journal/creatures/residents';
 import { Icon } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
 import { sizes } from '@/ui/tokens';
-import { placed } from './Painted';
+import { placed } from './placed';
 import { Residents } from './Residents';
 import { Room } from './Room';
 import { newcomers, whereabouts } from './whereabouts';

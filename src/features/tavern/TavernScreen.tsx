@@ -95,7 +95,7 @@ export function TavernScreen(): ReactNode {
           </View>
           <Stack gap="xs" style={styles.foot}>
             <MorningReport residents={residents} />
-            <Greeting residents={residents} />
+            <Greeting residents={residents} gold={gold} />
             <Signposts />
           </Stack>
         </>

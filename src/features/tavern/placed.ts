@@ -1,7 +1,5 @@
-import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import type { Box, Drawing } from '@/art/room/canvas';
-import { Shapes } from '@/ui/shapes';
+import type { Box } from '@/art/room/canvas';
 
 /** Puts a view over a part of the room. `pixel` is the points to one of the room's pixels. */
 export function placed({ x, y, width, height }: Box, pixel: number): ViewStyle {
@@ -12,17 +10,4 @@ export function placed({ x, y, width, height }: Box, pixel: number): ViewStyle {
     width: width * pixel,
     height: height * pixel,
   };
-}
-
-export interface PaintedProps {
-  drawing: Drawing;
-  width: number;
-  height: number;
-  pixel: number;
-  /** Rows of the drawing to leave out above. */
-  top?: number;
-}
-
-export function Painted({ drawing, ...size }: PaintedProps): ReactNode {
-  return <Shapes paths={drawing} {...size} />;
 }

@@ -6,6 +6,7 @@ import { outlookOf } from '@/domain/weather/sky';
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
+import { Shapes } from '@/ui/shapes';
 import { sizes } from '@/ui/tokens';
 import { Painted } from '../tavern/Painted';
 import { useWeather } from './useWeather';
@@ -22,7 +23,7 @@ export function WeatherNow(): ReactNode {
         testID="weather"
         title={summary ?? words.noTown}
         detail={weather ? origin : lack}
-        lead={<Painted drawing={drawView(outlookOf(weather), 0)} {...GLASS} pixel={sizes.pixel} />}
+        lead={<Shapes paths={drawView(outlookOf(weather), 0)} {...GLASS} pixel={sizes.pixel} />}
       />
       {weather?.live && (
         <Button
