@@ -8,7 +8,6 @@ import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Shapes } from '@/ui/shapes';
 import { sizes } from '@/ui/tokens';
-import { Painted } from '../tavern/Painted';
 import { useWeather } from './useWeather';
 
 /** What the window shows and where that comes from. */
