@@ -125,3 +125,20 @@ test('a kill in the middle of a big import or restore leaves all of it or none',
   expect([before, [99, PLAYS]]).toContainEqual(counts(restoring.stored));
   console.log(`Rolled back: the import ${importing.torn}, the restore ${restoring.torn}`);
 });
+
+test('a first launch that was killed while SQLite made its files does not stop the next', async ({
+  page,
+}) => {
+  await page.route('/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.goto('/blank');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first', { create: true });
+  });
+  await addGame(page, 'Tower');
+  await page.goto('/games');
+  await expect(page.getByTestId('game-row')).toContainText('Tower');
+});
