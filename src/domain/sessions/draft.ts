@@ -111,3 +111,13 @@ export function tableResult(table: DraftTable): TableResult {
   const unmarked = played && !seats.some((seat) => seat.winner) ? table.unmarkedOutcome : undefined;
   return { mode, seats, outcome: unmarked ?? outcomeFromWinners(mode, seats), played };
 }
+
+/** Whether there are scores, and they would propose other winners than those marked by hand. */
+export function overrulesScores(table: DraftTable): boolean {
+  const marked = tableResult(table).seats;
+  const proposed = tableResult({ ...table, winnersByHand: false }).seats;
+  return (
+    proposed.some((seat) => seat.winner) &&
+    proposed.some((seat, at) => seat.winner !== marked[at]?.winner)
+  );
+}

@@ -38,6 +38,25 @@ export function proposeWinners(
   return totals.map((total) => total === best);
 }
 
+/** A team, a whole co-op table, or one seat on its own. */
+export interface Side extends Pick<Seat, 'team' | 'score' | 'winner'> {
+  members: Seat[];
+}
+
+/** The marked winners first, then by score with blanks last, then as they sat. */
+export function rankedSides(mode: Mode, scoring: Scoring, seats: readonly Seat[]): Side[] {
+  const sides = seats.flatMap((seat): Side[] => {
+    const members = seats.filter((other) => sameSide(mode, seat, other));
+    if (members[0] !== seat) return [];
+    const team = mode === 'teams' ? seat.team : null;
+    const winner = members.some((member) => member.winner);
+    return [{ members, team, winner, score: sideScore(mode, seats, seat) }];
+  });
+  const merit = ({ score }: Side): number =>
+    score === null ? Number.MIN_SAFE_INTEGER : scoring === 'low' ? -score : score;
+  return sides.sort((a, b) => Number(b.winner) - Number(a.winner) || merit(b) - merit(a));
+}
+
 /** Whether the winners are marked seat by seat. Otherwise the outcome is picked for the table. */
 export function hasOpponents(mode: Mode): boolean {
   return mode === 'competitive' || mode === 'teams';

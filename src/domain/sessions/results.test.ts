@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
-import { blankSeat, tableResult } from './draft';
+import { blankSeat, overrulesScores, tableResult } from './draft';
+import { rankedSides } from './result';
 import { parseScore, sumScores } from './score';
-import { withMode, withWinnerToggled } from './seating';
+import { withMode, withNextTeam, withSeat, withWinnerToggled } from './seating';
 
 const table = (scores, rules = {}) => ({
   mode: 'competitive',
@@ -66,6 +67,34 @@ test('a team adds up its scores and wins as one', () => {
   const teams = withMode(table({ me: '10', ann: '25', bob: '20', cat: '' }), 'teams');
   expect(verdict(teams)).toEqual(['win', 'me', 'bob']);
   expect(verdict(withWinnerToggled(teams, 3))).toEqual(['draw', 'me', 'ann', 'bob', 'cat']);
+});
+
+test('a crown given by hand stays with the whole team when seats change sides or join', () => {
+  const four = table({ me: '', ann: '', bob: '', cat: '' });
+  const won = withWinnerToggled(withMode(four, 'teams'), 0);
+  expect(verdict(withNextTeam(won, 2))).toEqual(['win', 'me']);
+  expect(verdict(withNextTeam(won, 1))).toEqual(['win', 'me', 'ann', 'bob']);
+  expect(verdict(withSeat(won, blankSeat('dan')))).toEqual(['win', 'me', 'bob', 'dan']);
+  expect(verdict(withMode(withWinnerToggled(four, 2), 'teams'))).toEqual(['win', 'me', 'bob']);
+});
+
+test('going back to the scores is offered only when they would decide otherwise', () => {
+  const tapped = withWinnerToggled(table({ me: '19', ann: '12' }), 1);
+  const unscored = withWinnerToggled(table({ me: '', ann: '' }), 1);
+  const tables = [tapped, withWinnerToggled(tapped, 1), unscored];
+  expect(tables.map(overrulesScores)).toEqual([true, false, false]);
+});
+
+test('a table is ranked by its marked winners, then by score, with a blank last', () => {
+  const ranked = (played) =>
+    rankedSides(played.mode, played.scoring, tableResult(played).seats).map(({ members }) =>
+      members.map((seat) => seat.playerId).join('+'),
+    );
+  const scores = { me: '', ann: '-3', bob: '20', cat: '7' };
+  expect(ranked(table(scores))).toEqual(['bob', 'cat', 'ann', 'me']);
+  expect(ranked(table(scores, { scoring: 'low' }))).toEqual(['ann', 'cat', 'bob', 'me']);
+  expect(ranked(withWinnerToggled(table(scores), 0))).toEqual(['bob', 'me', 'cat', 'ann']);
+  expect(ranked(withMode(table(scores), 'teams'))).toEqual(['me+bob', 'ann+cat']);
 });
 
 test('any sum reads as its total, with a point or a comma', async () => {

@@ -4,13 +4,15 @@ import { sameSide } from './result';
 
 export const MOST_TEAMS = 6;
 
+function hasWon(seats: readonly DraftSeat[], team: number): boolean {
+  return seats.some((seat) => seat.team === team && seat.winner);
+}
+
 /** Seats without a team alternate between the first two, which is right for most tables. */
 function dealtIntoTeams(table: DraftTable): DraftTable {
   if (table.mode !== 'teams') return table;
-  return {
-    ...table,
-    seats: table.seats.map((seat, at) => ({ ...seat, team: seat.team ?? at % 2 })),
-  };
+  const dealt = table.seats.map((seat, at) => ({ ...seat, team: seat.team ?? at % 2 }));
+  return { ...table, seats: dealt.map((seat) => ({ ...seat, winner: hasWon(dealt, seat.team) })) };
 }
 
 export function withMode(table: DraftTable, mode: Mode): DraftTable {
@@ -35,6 +37,17 @@ export function withSeatChanged(
     ...table,
     seats: table.seats.map((seat, at) => (at === index ? { ...seat, ...change } : seat)),
   };
+}
+
+/** A seat that changes sides wins or loses with its new team. */
+export function withTeam(table: DraftTable, index: number, team: number): DraftTable {
+  return withSeatChanged(table, index, { team, winner: hasWon(table.seats, team) });
+}
+
+/** A tap on a team's number: on to the next of the teams at the table, of which there are two at least. */
+export function withNextTeam(table: DraftTable, index: number): DraftTable {
+  const teams = Math.max(1, ...table.seats.map((seat) => seat.team ?? 0)) + 1;
+  return withTeam(table, index, ((table.seats[index]?.team ?? -1) + 1) % teams);
 }
 
 /** A tap on a crown: the seat's whole side gains or loses it, and the scores stay as they are. */

@@ -3,9 +3,13 @@ import { blankSeat, type DraftSeat, type SessionDraft } from '../sessions/draft'
 import { withOfferedRules } from '../sessions/gameRules';
 import { proposeWinners } from '../sessions/result';
 import { parseScore, sumScores } from '../sessions/score';
+import { LONGEST_MS } from '../sessions/timing';
+import { MINUTE } from '../time/clock';
 import type { Table } from './table';
 
 export const MOST_ROUNDS = 99;
+/** A sheet filled in quicker than this was a final count, and says nothing of the game's length. */
+const KEPT_THROUGHOUT_MS = 10 * MINUTE;
 
 export interface Cell {
   round: number;
@@ -44,6 +48,12 @@ export function standings({ seats, scoring }: Table): Standing[] {
   const contenders = totals.map((score) => ({ team: null, score }));
   const winners = proposeWinners('competitive', scoring, contenders);
   return totals.map((total, seat) => ({ total, winner: winners[seat] ?? false }));
+}
+
+/** How long the game has lasted, in whole minutes, if the sheet can tell. */
+export function sheetLength({ startedAt }: Table, now: number): number | null {
+  const keptMs = Math.round((now - (startedAt ?? now)) / MINUTE) * MINUTE;
+  return keptMs >= KEPT_THROUGHOUT_MS && keptMs <= LONGEST_MS ? keptMs : null;
 }
 
 export function withCell(table: Table, cell: Cell, text: string, now: number): Table {

@@ -2,11 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useT } from '@/i18n/useT';
 import { listPhotos, type AlbumPhoto } from '@/journal/photos/album';
-import { IconButton } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Chips } from '@/ui/Chip';
+import { Stack } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { EmptyState } from '@/ui/states';
-import { sizes } from '@/ui/tokens';
+import { sizes, space } from '@/ui/tokens';
 import { GameFilter } from '../games/GameFilter';
 import type { ScreenProps } from '../shell/routes';
 import { Screen } from '../shell/Screen';
@@ -44,11 +45,22 @@ export function AlbumScreen({ route }: ScreenProps<'album'>): ReactNode {
         ItemSeparatorComponent={null}
         keyExtractor={(photo) => photo.path}
         header={
-          <Chips bare label={t.sessions.filters}>
-            <GameFilter value={game} onChange={setGame} />
-          </Chips>
+          (game !== undefined || photos.length > 0) && (
+            <Stack style={{ paddingBottom: space.s }}>
+              <Chips bare label={t.sessions.filters}>
+                <GameFilter value={game} onChange={setGame} />
+              </Chips>
+            </Stack>
+          )
         }
-        empty={<EmptyState emblem="album" {...t.photos.empty} />}
+        empty={
+          <EmptyState emblem="album" {...t.photos.empty}>
+            <Button
+              label={game ? t.photos.openGame : t.sessions.chooseGame}
+              onPress={() => (game ? go.to('game', { id: game }) : go.to('games'))}
+            />
+          </EmptyState>
+        }
         row={(photo, at) => (
           <Thumbnail path={photo.thumbPath} label={caption(photo)} onPress={() => show(at)} />
         )}

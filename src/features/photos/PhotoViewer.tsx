@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n/useT';
+import { useArrowKeys } from '@/platform/keys/arrows';
 import { IconButton } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -32,10 +33,11 @@ export function PhotoViewer<T extends { path: string }>({
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
   const touchedAt = useRef(0);
+  const turn = (by: number): void => void (photos[index + by] && onIndex(index + by));
+  useArrowKeys(turn);
   const photo = photos[index];
   if (!photo) return null;
   const close = (): void => onIndex(null);
-  const turn = (by: number): void => void (photos[index + by] && onIndex(index + by));
   const name = caption?.(photo) ?? t.photos.photo(index + 1);
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={name} onRequestClose={close}>

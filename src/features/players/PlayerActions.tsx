@@ -7,6 +7,7 @@ import type { Player } from '@/journal/players/playerQueries';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Inline } from '@/ui/layout';
+import { useToast } from '@/ui/Toast';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { PlayerPicker } from './PlayerPicker';
@@ -16,13 +17,19 @@ export function PlayerActions({ player }: { player: Player }): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
+  const toast = useToast();
   const { sitter } = usePlayers();
   const [asking, setAsking] = useState<'whom' | 'delete' | { keptId: string } | null>(null);
   const close = (): void => setAsking(null);
   const merge = async (keptId: string): Promise<void> => {
     if (!(await run(mergePlayers, player.id, keptId))) return;
+    toast({ text: t.players.merged });
     if (keptId === ME) go.back();
     else go.replace('player', { id: keptId });
+  };
+  const archive = async (): Promise<void> => {
+    if ((await run(archivePlayer, player.id, !player.archived)) && !player.archived)
+      toast({ text: t.players.archivedNote, undo: () => run(archivePlayer, player.id, false) });
   };
   return (
     <Inline wrap gap="xs">
@@ -40,7 +47,7 @@ export function PlayerActions({ player }: { player: Player }): ReactNode {
           fill
           icon="archive"
           label={player.archived ? t.players.unarchive : t.players.archive}
-          onPress={() => run(archivePlayer, player.id, !player.archived)}
+          onPress={archive}
         />
       )}
       {asking === 'whom' && (

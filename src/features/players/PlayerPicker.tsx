@@ -34,14 +34,14 @@ export function PlayerPicker({
 }: PlayerPickerProps): ReactNode {
   const t = useT();
   const run = useCommand();
-  const { all } = usePlayers();
+  const players = usePlayers();
   const [search, setSearch] = useState('');
   const key = fold(search);
-  const found = all?.filter(
-    (player) => offers(player) && (player.searchKey || fold(player.name)).includes(key),
-  );
-  // Me has no stored name, and would be the namesake of an empty search.
-  const namesake = key === '' ? undefined : all?.find((player) => player.searchKey === key);
+  // The archived are not offered for a new table, but can still be found by name.
+  const listed = (player: Player): boolean =>
+    key === '' ? !(adds && player.archived) : (player.searchKey || fold(player.name)).includes(key);
+  const found = players.all?.filter((player) => offers(player) && listed(player));
+  const namesake = players.namesake(search);
   const canAdd = adds && key !== '';
 
   const pick = (id: string): unknown => {
@@ -90,6 +90,7 @@ export function PlayerPicker({
         row={(player) => (
           <Row
             title={player.name}
+            detail={player.archived ? t.players.archived : null}
             spoken={player.name}
             lead={<Avatar name={player.name} colour={player.colour} />}
             trail={null}

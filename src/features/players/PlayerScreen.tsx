@@ -16,6 +16,7 @@ import type { ScreenProps } from '../shell/routes';
 import { PendingScreen, Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
+import { describeTally } from '../stats/view';
 import { PlayerActions } from './PlayerActions';
 import { PlayerSheet } from './PlayerSheet';
 
@@ -46,7 +47,9 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
       {player.archived && <Notice text={t.players.archivedNote} />}
       <Stack gap="xs">
         <Figures>
-          <Figure label={t.players.together} value={t.format.duration(player.activeMs)} />
+          {player.activeMs > 0 && (
+            <Figure label={t.players.together} value={t.format.duration(player.activeMs)} />
+          )}
           <Figure
             label={t.players.sessionsTogether}
             value={t.format.number(player.sessions)}
@@ -68,7 +71,7 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
               <Row
                 key={game.id}
                 title={game.title}
-                detail={`${t.common.sessions(game.sessions)} · ${t.format.duration(game.activeMs)}`}
+                detail={describeTally(game, t)}
                 lead={<GameCover game={game} size={48} />}
                 onPress={() => go.to('game', { id: game.id })}
               />

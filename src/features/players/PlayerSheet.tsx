@@ -24,13 +24,13 @@ export function PlayerSheet({
 }): ReactNode {
   const t = useT();
   const run = useCommand();
-  const { all = [] } = usePlayers();
+  const players = usePlayers();
   const [name, setName] = useState(player?.name ?? '');
-  const [colour, setColour] = useState(player?.colour ?? nthColour(all.length));
+  const [picked, setColour] = useState(player?.colour);
+  const colour = picked ?? nthColour(players.all?.length ?? 0);
   const [tried, setTried] = useState(false);
   const key = fold(name);
-  const namesake =
-    key !== '' && all.find((other) => other.id !== player?.id && other.searchKey === key);
+  const namesake = players.namesake(name, player?.id);
 
   const save = useOnce(async () => {
     setTried(true);

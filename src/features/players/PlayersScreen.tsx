@@ -4,31 +4,33 @@ import { listCompanions, type Companion } from '@/journal/players/company';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { SearchField } from '@/ui/Field';
+import { Stack } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
 import { Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
 import { usePages } from '../shell/useRead';
+import { describeTally } from '../stats/view';
 import { PlayerSheet } from './PlayerSheet';
+
+const hasRecord = ({ wins, losses, draws }: Companion): boolean => wins + losses + draws > 0;
 
 function CompanionRow({ companion }: { companion: Companion }): ReactNode {
   const t = useT();
   const go = useGo();
-  const { id, name, colour, archived, sessions, activeMs, wins, losses, draws } = companion;
-  const together =
-    sessions > 0
-      ? [t.format.duration(activeMs), t.common.sessions(sessions)]
-      : [t.players.nothingShared];
+  const { id, name, colour, archived, sessions, wins, losses, draws } = companion;
+  const together = sessions > 0 ? describeTally(companion, t) : t.players.nothingShared;
   return (
     <Row
       testID="player-row"
       title={name}
-      detail={(archived ? [t.players.archived, ...together] : together).join(' · ')}
+      detail={archived ? `${t.players.archived} · ${together}` : together}
       lead={<Avatar name={name} colour={archived ? null : colour} size={44} />}
       trail={
-        wins + losses + draws > 0 && (
+        hasRecord(companion) && (
           <Text variant="button" colour="amberLight">
             {t.players.recordOf(wins, losses, draws)}
           </Text>
@@ -41,10 +43,21 @@ function CompanionRow({ companion }: { companion: Companion }): ReactNode {
 
 export function PlayersScreen(): ReactNode {
   const t = useT();
-  const [search, setSearch] = useState('');
+  // Null until it is typed in, so that clearing a vain search never takes its field away.
+  const [search, setSearch] = useState<string | null>(null);
   const [adding, setAdding] = useState(false);
-  const pages = usePages(listCompanions, search);
-  const nobody = search === '' && pages.items?.length === 0;
+  const pages = usePages(listCompanions, search ?? '');
+  const nobody = search === null && pages.items?.length === 0;
+  const header = (
+    <Stack gap="xs" style={{ paddingBottom: space.xs }}>
+      <SearchField value={search ?? ''} onChange={setSearch} />
+      {pages.items?.some(hasRecord) && (
+        <Text variant="small" colour="muted" align="right">
+          {t.players.record}
+        </Text>
+      )}
+    </Stack>
+  );
   return (
     <Screen
       layout="list"
@@ -56,7 +69,7 @@ export function PlayersScreen(): ReactNode {
       <List
         pages={pages}
         keyExtractor={(companion) => companion.id}
-        header={!nobody && <SearchField value={search} onChange={setSearch} />}
+        header={!nobody && header}
         empty={
           <EmptyState
             emblem="players"

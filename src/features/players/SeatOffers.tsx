@@ -19,8 +19,7 @@ export function SeatOffers({ seated, onSeat }: SeatOffersProps): ReactNode {
   const t = useT();
   const { all = [] } = usePlayers();
   const [picking, setPicking] = useState(false);
-  const free = (player: Player): boolean =>
-    !player.archived && !seated.some((seat) => seat.playerId === player.id);
+  const free = (player: Player): boolean => !seated.some((seat) => seat.playerId === player.id);
   const chip = (key: string, label: string, onPress: () => unknown): ReactNode => (
     <Chip
       key={key}
@@ -34,7 +33,7 @@ export function SeatOffers({ seated, onSeat }: SeatOffersProps): ReactNode {
     <>
       <Chips bare label={t.sessions.addPlayers}>
         {all
-          .filter(free)
+          .filter((player) => free(player) && !player.archived)
           .slice(0, REGULARS)
           .map((player) => chip(player.id, player.name, () => onSeat(player.id)))}
         {chip('player', t.sessions.someoneElse, () => setPicking(true))}

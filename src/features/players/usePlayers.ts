@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import type { PlayerColour } from '@/domain/players/player';
-import { ME } from '@/domain/players/player';
+import { ME, type PlayerColour } from '@/domain/players/player';
+import { fold } from '@/domain/text/fold';
 import { useT } from '@/i18n/useT';
 import { listPlayers, type Player } from '@/journal/players/playerQueries';
 import { useRead } from '../shell/useRead';
@@ -16,6 +16,8 @@ export interface Players {
   all: Player[] | undefined;
   /** Who is in a seat. */
   sitter(seat: { playerId: string | null; guestName?: string | null }): Sitter;
+  /** A player who already has this name. */
+  namesake(name: string, exceptId?: string): Player | undefined;
 }
 
 export function usePlayers(): Players {
@@ -28,6 +30,11 @@ export function usePlayers(): Players {
       all,
       sitter: ({ playerId, guestName }) =>
         byId.get(playerId ?? '') ?? { name: guestName?.trim() || guest, colour: null },
+      namesake(name, exceptId) {
+        const key = fold(name);
+        // Me has no stored name, and would be the namesake of an empty one.
+        return all?.find(({ id, searchKey }) => id !== ME && id !== exceptId && searchKey === key);
+      },
     };
   }, [stored, me, guest]);
 }

@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { periodRange, periods } from '@/domain/time/periods';
 import type { Mood } from '@/domain/sessions/session';
 import type { Dictionary } from '@/i18n/dictionary';
 import { useT } from '@/i18n/useT';
 import type { SessionFilter } from '@/journal/sessions/sessionFilter';
-import { Chips, optionsOf } from '@/ui/Chip';
+import { Chips } from '@/ui/Chip';
 import { SearchField } from '@/ui/Field';
-import { FilterChip, OptionFilter } from '@/ui/FilterChip';
+import { FilterChip } from '@/ui/FilterChip';
 import { Stack } from '@/ui/layout';
 import { GameFilter } from '../games/GameFilter';
 import { PlayerPicker } from '../players/PlayerPicker';
 import { usePlayers } from '../players/usePlayers';
-import { useToday } from '../shell/useJournal';
+import { PeriodFilter } from './PeriodFilter';
 
 /** The filters that only a link from the statistics sets. */
 function describeNarrowing(
@@ -38,14 +37,10 @@ export function JournalFilters({
   onChange: (filter: SessionFilter) => void;
 }): ReactNode {
   const t = useT();
-  const today = useToday();
   const { sitter } = usePlayers();
   const [picking, setPicking] = useState(false);
   const { search = '', game, player, from, to, ...narrowed } = filter;
   const change = (part: SessionFilter): void => onChange({ ...filter, ...part });
-  const days = [...new Set([from, to])]
-    .map((day) => (day ? t.format.day(day, today) : '…'))
-    .join(' – ');
   const widen = (): void => onChange({ search, game, player, from, to });
 
   return (
@@ -55,7 +50,7 @@ export function JournalFilters({
         placeholder={t.sessions.searchHint}
         onChange={(text) => change({ search: text })}
       />
-      <Chips bare scroll label={t.sessions.filters}>
+      <Chips bare label={t.sessions.filters}>
         {Object.values(narrowed).some(Boolean) && (
           <FilterChip
             label=""
@@ -71,18 +66,7 @@ export function JournalFilters({
           onOpen={() => setPicking(true)}
           onRemove={() => change({ player: undefined })}
         />
-        <OptionFilter
-          label={t.sessions.period}
-          options={optionsOf(
-            periods.filter((period) => period !== 'all'),
-            t.common.periods,
-          )}
-          value={undefined}
-          chosen={(from ?? to) && days}
-          onChange={(period) =>
-            change(period ? periodRange(period, today) : { from: undefined, to: undefined })
-          }
-        />
+        <PeriodFilter from={from} to={to} onChange={change} />
       </Chips>
       {picking && (
         <PlayerPicker

@@ -22,9 +22,13 @@ export function JournalScreen({ route }: ScreenProps<'journal'>): ReactNode {
   const [filter, setFilter] = useState<SessionFilter>(route.params ?? {});
   const pages = usePages(listSessions, filter);
   const filtered = Object.values(filter).some(Boolean);
+  // Once touched the filters stay, or clearing a vain search would take its field away for a moment.
+  const blank = pages.items?.length === 0 && Object.keys(filter).length === 0;
   const log = (): void => go.to('log', filter.game ? { game: filter.game } : undefined);
   const empty = filtered ? (
-    <EmptyState emblem="journal" title={t.common.nothingFound} text={t.sessions.noMatch} />
+    <EmptyState emblem="journal" title={t.common.nothingFound} text={t.sessions.noMatch}>
+      <Button label={t.sessions.showAll} onPress={() => setFilter({ search: '' })} />
+    </EmptyState>
   ) : (
     <EmptyState emblem="journal" {...t.sessions.empty}>
       <Button look="primary" icon="play" label={t.play.start} onPress={() => go.to('play')} />
@@ -39,7 +43,7 @@ export function JournalScreen({ route }: ScreenProps<'journal'>): ReactNode {
       <List
         pages={pages}
         keyExtractor={(session) => session.id}
-        header={<JournalFilters filter={filter} onChange={setFilter} />}
+        header={!blank && <JournalFilters filter={filter} onChange={setFilter} />}
         empty={empty}
         row={(session, index) => {
           const { year, month } = dayParts(session.day);
@@ -47,7 +51,7 @@ export function JournalScreen({ route }: ScreenProps<'journal'>): ReactNode {
           return (
             <Stack gap="xs" style={opensMonth && { paddingTop: space.m }}>
               {opensMonth && <Section title={`${t.format.month(month)} ${year}`} />}
-              <SessionRow session={session} />
+              <SessionRow session={session} withinGame={session.game.id === filter.game} />
             </Stack>
           );
         }}

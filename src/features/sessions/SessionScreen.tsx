@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
+import { hasOpponents } from '@/domain/sessions/result';
 import { useT } from '@/i18n/useT';
-import { findGame } from '@/journal/games/gameChoices';
+import { findGame, type Game } from '@/journal/games/gameChoices';
+import type { Reader } from '@/journal/journal';
 import { deleteSession, restoreSession } from '@/journal/sessions/deleteSession';
-import { readSession } from '@/journal/sessions/storedSession';
-import { Avatar } from '@/ui/Avatar';
+import { placeInGame, type PlaceInGame } from '@/journal/sessions/placeInGame';
+import { readSession, type StoredSession } from '@/journal/sessions/storedSession';
 import { Button, IconButton } from '@/ui/Button';
-import { Emblem, Icon } from '@/ui/Icon';
 import { Inline, Panel, Stack } from '@/ui/layout';
 import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
 import { Notice } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { GameCover } from '../games/GameCover';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useStartSession } from '../play/timerActions';
-import { usePlayers } from '../players/usePlayers';
 import { ShareButton } from '../share/ShareButton';
 import type { ScreenProps } from '../shell/routes';
 import { PendingScreen, Screen } from '../shell/Screen';
@@ -24,21 +23,35 @@ import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
 import { SavedSheet } from '../tools/sheet/SavedSheet';
 import { SessionFacts } from './SessionFacts';
-import { seatDetail } from './describe';
+import { SessionPager } from './SessionPager';
+import { SessionTable } from './SessionTable';
+
+async function sessionPage(
+  reader: Reader,
+  id: string,
+): Promise<(StoredSession & { game: Game; place: PlaceInGame }) | null> {
+  const [stored, place] = await Promise.all([readSession(reader, id), placeInGame(reader, id)]);
+  const game = stored && (await findGame(reader, stored.session.gameId));
+  return stored && game && place && { ...stored, game, place };
+}
 
 export function SessionScreen({ route }: ScreenProps<'session'>): ReactNode {
-  const { id } = route.params;
   const t = useT();
   const go = useGo();
   const run = useCommand();
   const toast = useToast();
   const start = useStartSession();
-  const { sitter } = usePlayers();
-  const stored = useRead(readSession, id);
-  const game = useRead(findGame, stored?.session.gameId ?? '');
-  if (!stored || !game)
-    return <PendingScreen title={t.sessions.session} record={stored === null ? null : undefined} />;
-  const { session, seats, moments, photos } = stored;
+  const page = useRead(sessionPage, route.params.id);
+  if (!page) return <PendingScreen title={t.sessions.session} record={page} />;
+  const { session, seats, moments, photos, game, place } = page;
+  const { id } = session;
+  const contest = hasOpponents(session.mode);
+  const table = (
+    <>
+      <SessionTable session={session} seats={seats} />
+      {session.scoreSheet && <SavedSheet sheet={session.scoreSheet} />}
+    </>
+  );
 
   const remove = async (): Promise<void> => {
     const deleted = (await run(deleteSession, id))?.value;
@@ -77,53 +90,26 @@ export function SessionScreen({ route }: ScreenProps<'session'>): ReactNode {
         </Inline>
       }
     >
-      <Row
-        title={game.title}
-        detail={t.common.kinds[game.kind]}
-        lead={<GameCover game={game} size={72} />}
-        onPress={() => go.to('game', { id: game.id })}
-      />
+      <Stack gap="xs">
+        <Row
+          title={game.title}
+          detail={t.common.kinds[game.kind]}
+          lead={<GameCover game={game} size={72} />}
+          onPress={() => go.to('game', { id: game.id })}
+        />
+        <SessionPager {...place} />
+      </Stack>
       {session.leftOut && <Notice text={t.sessions.isLeftOut} />}
       <SessionFacts session={session} moments={moments} />
-      {(seats.length > 1 || seats.some((seat) => seat.score !== null || seat.role !== null)) && (
-        <Section title={t.common.modes[session.mode]}>
-          <Stack gap="none">
-            {seats.map((seat, index) => {
-              const who = sitter(seat);
-              const result = (
-                <Inline>
-                  {seat.winner && <Icon name="crown" colour="amber" label={t.sessions.winner} />}
-                  {seat.score !== null && (
-                    <Text variant="heading">{t.format.score(seat.score)}</Text>
-                  )}
-                </Inline>
-              );
-              return (
-                <Row
-                  key={index}
-                  testID="seat"
-                  title={who.name}
-                  detail={seatDetail(seat, t)}
-                  lead={<Avatar {...who} />}
-                  trail={result}
-                />
-              );
-            })}
-          </Stack>
-        </Section>
-      )}
-      {session.scoreSheet && <SavedSheet sheet={session.scoreSheet} />}
+      <PhotoStrip photos={photos} />
+      {/* A contest is opened for its result, and a campaign's evening for its story. */}
+      {contest && table}
       {session.note !== null && (
         <Panel look="timber">
-          <Inline align="flex-start" gap="m">
-            <Emblem name="journal" />
-            <Text selectable fill>
-              {session.note}
-            </Text>
-          </Inline>
+          <Text selectable>{session.note}</Text>
         </Panel>
       )}
-      <PhotoStrip photos={photos} />
+      {!contest && table}
     </Screen>
   );
 }

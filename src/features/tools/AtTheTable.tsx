@@ -5,13 +5,13 @@ import { getTable, keepTable } from '@/journal/tools/table';
 import { IconButton } from '@/ui/Button';
 import { SeatOffers } from '../players/SeatOffers';
 import type { Sitter } from '../players/usePlayers';
+import { useSitters } from '../players/useSitters';
 import { PendingScreen } from '../shell/Screen';
 import { useScreenFocus } from '../shell/screenFocus';
 import { useCommand } from '../shell/useCommand';
 import { useKept, type Change } from '../shell/useKept';
 import { useReadOnce } from '../shell/useRead';
 import { Seating } from './Seating';
-import { useSitters } from './useSitters';
 
 export interface TableToolProps {
   title: string;

@@ -1,13 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactNode } from 'react';
+import { Awake } from '../shell/Awake';
 import { Screen, type ScreenFrameProps, type Scroller } from '../shell/Screen';
 import { useScreenFocus } from '../shell/screenFocus';
-
-function Awake(): null {
-  // A browser may refuse the lock, and there is then none to release.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 interface ToolScreenProps extends ScreenFrameProps {
   /** The latest roll or pick. A new one brings the top of a small screen back into view. */

@@ -7,6 +7,7 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   openSession: 'Open its session',
+  openGame: 'Open the game',
   deleted: 'Photo deleted',
   denied: 'The app has no permission for that. You can allow it in the system settings.',
   failed: 'The picture could not be opened.',

@@ -17,7 +17,7 @@ export const players = {
     cream: 'Cream',
   },
   sameName: (name: string) =>
-    `There is already a player called ${name}. If this is someone else, save anyway.`,
+    `There is already a player called ${name}. Go on if this is someone else.`,
   findOrAdd: 'Find or add a player',
   addNamed: (name: string) => `Add “${name}”`,
   typeToAdd: 'Type a name to add someone.',
@@ -28,9 +28,9 @@ export const players = {
   player: 'Player',
   together: 'Together',
   sessionsTogether: 'Sessions',
-  record: 'My W–L–D',
+  record: 'My wins–losses–draws',
   recordOf: (wins: number, losses: number, draws: number) => `${wins}–${losses}–${draws}`,
-  recordHint: 'Wins, losses and draws count only sessions in which you were opponents.',
+  recordHint: 'The record counts only sessions in which you were opponents.',
   nothingShared: 'No sessions together yet',
   sharedGames: 'Played most',
   archived: 'Archived',
@@ -38,6 +38,7 @@ export const players = {
   unarchive: 'Bring back',
   archivedNote: 'Archived: kept in old sessions, and not offered for new ones.',
   merge: 'Merge',
+  merged: 'Players merged',
   mergeWith: 'Merge into whom?',
   mergeQuestion: (gone: string, kept: string) =>
     `Every session of ${gone} goes to ${kept}, and ${gone} leaves the list. This cannot be undone.`,

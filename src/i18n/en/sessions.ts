@@ -1,6 +1,12 @@
+import { format } from './format';
+
 export const sessions = {
   titles: { finish: 'Finish session', log: 'Log past session', edit: 'Edit session' },
   session: 'Session',
+  numberOf: (number: number, total: number) =>
+    `Session ${format.number(number)} of ${format.number(total)}`,
+  previous: 'Previous session',
+  next: 'Next session',
   chooseGame: 'Choose a game',
   changeGame: 'Change the game',
   restored: 'This is what you left unsaved.',
@@ -10,11 +16,12 @@ export const sessions = {
   date: 'Date',
   startTime: 'Start time',
   endTime: 'End time',
-  addStartTime: 'Add a time',
   hours: 'Hours',
   minutes: 'Minutes',
   noLength: 'No length',
   forgotten: 'When did you stop? The timer ran for over 6 hours without a break.',
+  corrected: (measured: string) => `The time is corrected. The timer itself ran for ${measured}.`,
+  playedFor: 'Played for',
   overlap: (title: string) => `This overlaps a session of ${title}. You can still save it.`,
   underAMinute: 'Under a minute so far. Keep playing, correct the time, or discard it.',
   keepPlaying: 'Keep playing',
@@ -36,9 +43,14 @@ export const sessions = {
   scoreOf: (name: string) => `Score: ${name}`,
   winnerIs: (name: string) => `Winner: ${name}`,
   winner: 'Winner',
-  byScore: 'Winners by score',
+  byScore: 'Decide by score',
   team: 'Team',
   teamNumber: (team: number) => `Team ${team + 1}`,
+  switchTeam: (name: string, team: string) => `${name}, ${team}. Move to the next team`,
+  seatHint: 'Tap a name to give a role or free the seat.',
+  teamsHint: 'Tap a number to change the team, or a name for more.',
+  knownGuest: 'This is my player',
+  keepGuest: 'Add to my players',
   role: 'Role',
   roleHint: 'A character, faction or class',
   guestName: 'Name',
@@ -72,4 +84,5 @@ export const sessions = {
     text: 'Time a session or log one, and it is written here.',
   },
   noMatch: 'No session matches. Try fewer filters or other words.',
+  showAll: 'Show all sessions',
 };

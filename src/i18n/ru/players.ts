@@ -19,7 +19,7 @@ export const players: Dictionary['players'] = {
     cream: 'Кремовый',
   },
   sameName: (name) =>
-    `Игрок с именем «${name}» уже есть. Если это другой человек, просто сохраните.`,
+    `Игрок с именем «${name}» уже есть. Если это другой человек, просто продолжайте.`,
   findOrAdd: 'Найти или добавить игрока',
   addNamed: (name) => `Добавить «${name}»`,
   typeToAdd: 'Введите имя, чтобы добавить игрока.',
@@ -30,9 +30,9 @@ export const players: Dictionary['players'] = {
   player: 'Игрок',
   together: 'Вместе',
   sessionsTogether: 'Сессии',
-  record: 'Мой счёт',
+  record: 'Мои победы–поражения–ничьи',
   recordOf: (wins, losses, draws) => `${wins}–${losses}–${draws}`,
-  recordHint: 'Победы, поражения и ничьи в тех сессиях, где вы играли друг против друга.',
+  recordHint: 'В счёт идут только сессии, где вы играли друг против друга.',
   nothingShared: 'Общих сессий пока нет',
   sharedGames: 'Чаще всего',
   archived: 'В архиве',
@@ -40,6 +40,7 @@ export const players: Dictionary['players'] = {
   unarchive: 'Из архива',
   archivedNote: 'В архиве: остаётся в старых сессиях и не предлагается для новых.',
   merge: 'Объединить',
+  merged: 'Игроки объединены',
   mergeWith: 'С кем объединить?',
   mergeQuestion: (gone, kept) =>
     `Все сессии игрока «${gone}» получит «${kept}», а запись «${gone}» исчезнет из списка. Отменить это нельзя.`,

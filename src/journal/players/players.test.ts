@@ -98,7 +98,8 @@ test('" аня " is found beside "Аня", and a merge sums hours and counts a s
   const twin = await addPlayer(journal, { name: ' аня ' });
   expect(await listCompanions(journal, 'АНЯ', firstPage)).toHaveLength(2);
   await play([['me'], [ann]]);
-  await play([['me'], [twin]]);
+  const scoreSheet = { columns: [{ playerId: twin, name: 'аня' }], rounds: [] };
+  const scored = await play([['me'], [twin]], { scoreSheet });
   const both = await play([['me'], [ann, '3'], [twin, '2']]);
   await keepSessionDraft(journal, { ...(await newDraft(journal, game)), seats: seatsOf([twin]) });
   await mergePlayers(journal, twin, ann);
@@ -109,6 +110,8 @@ test('" аня " is found beside "Аня", and a merge sums hours and counts a s
     score: 2,
   });
   expect((await openLog(journal, game)).draft.seats).toMatchObject([{ playerId: ann }]);
+  const { session } = await readSession(journal, scored.sessionId);
+  expect(session.scoreSheet.columns).toMatchObject([{ playerId: ann }]);
 });
 
 test('merging a player into me brings their sessions into my record', async () => {

@@ -1,6 +1,9 @@
 import { and, between, count, desc, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import { games, sessions } from '@/db/schema';
 import { ME } from '@/domain/players/player';
+import { excerptOf, type Excerpt } from '@/domain/sessions/excerpt';
+import { searchWords } from '@/domain/sessions/searchKey';
+import type { Moment } from '@/domain/sessions/session';
 import { endOf, type Timing } from '@/domain/sessions/timing';
 import { addDays } from '@/domain/time/days';
 import { gameLabel, type GameLabel } from '../games/gameChoices';
@@ -10,6 +13,8 @@ import type { Session } from './storedSession';
 
 export const latestFirst = [desc(sessions.day), desc(sessions.startedAt)];
 
+const NOTE_OPENING = 160;
+
 const { id, day, startedAt, utcOffset, activeMs, outcome, mood, leftOut } = sessions;
 const shown = { id, day, startedAt, utcOffset, activeMs, outcome, mood, leftOut };
 
@@ -17,10 +22,13 @@ export type SessionSummary = Pick<Session, keyof typeof shown | 'note'> & {
   game: GameLabel;
   /** The others at the table. An unnamed guest is null. */
   company: (string | null)[];
+  moments: Moment[];
   photoCount: number;
+  /** Where the session's own words matched the search. */
+  excerpt: Excerpt | null;
 };
 
-export function listSessions(
+export async function listSessions(
   { db }: Reader,
   filter: SessionFilter,
   page: Page,
@@ -35,10 +43,16 @@ export function listSessions(
     .offset(page.offset);
   const company = sql`(select json_group_array(coalesce((select name from players where id = player_id), guest_name))
     from seats where session_id = sessions.id and +player_id is not ${ME})`;
-  return db
+  const moments = sql`(select json_group_array(json_object('kind', kind, 'label', label))
+    from moments where session_id = sessions.id)`;
+  const sought = searchWords(filter.search);
+  const rows = await db
     .select({
       ...shown,
-      note: sql<string | null>`substr(${sessions.note}, 1, 160)`,
+      note: sql<string | null>`substr(${sessions.note}, 1, ${NOTE_OPENING})`,
+      wholeNote: sought.length > 0 ? sessions.note : sql<null>`null`,
+      location: sessions.location,
+      moments: moments.mapWith((list: string) => JSON.parse(list) as Moment[]),
       game: gameLabel,
       company: company.mapWith((list: string) => JSON.parse(list) as (string | null)[]),
       photoCount: sql<number>`(select count(*) from photos where session_id = sessions.id)`,
@@ -47,6 +61,10 @@ export function listSessions(
     .innerJoin(games, eq(games.id, sessions.gameId))
     .where(sql`sessions.rowid in ${onPage}`)
     .orderBy(...latestFirst);
+  return rows.map(({ wholeNote, location, ...row }) => ({
+    ...row,
+    excerpt: excerptOf([wholeNote, ...row.moments.map(({ label }) => label), location], sought),
+  }));
 }
 
 export interface SessionTotals {

@@ -3,7 +3,7 @@ import { sessions } from '@/db/schema';
 import type { GameKind } from '@/domain/games/game';
 import type { Genre } from '@/domain/games/genres';
 import type { Outcome } from '@/domain/sessions/result';
-import { fold } from '@/domain/text/fold';
+import { searchWords } from '@/domain/sessions/searchKey';
 import type { Day } from '@/domain/time/days';
 import { COUNTED_GENRES } from '../games/countedGenres';
 
@@ -29,7 +29,7 @@ function ofGames(condition: SQL): SQL {
 
 /** A condition on `sessions` alone. */
 export function matching({
-  search = '',
+  search,
   game,
   player,
   from,
@@ -41,7 +41,6 @@ export function matching({
   mood,
   weekday,
 }: SessionFilter): SQL | undefined {
-  const words = fold(search);
   return and(
     game ? eq(sessions.gameId, game) : undefined,
     player
@@ -57,8 +56,9 @@ export function matching({
     platform ? ofGames(sql`platform = ${platform}`) : undefined,
     mood ? sql`${sessions.mood} = ${Number(mood)}` : undefined,
     weekday ? sql`strftime('%u', ${sessions.day}) = ${weekday}` : undefined,
-    words
-      ? sql`(instr(${sessions.searchKey}, ${words}) or ${ofGames(sql`instr(search_key, ${words})`)})`
-      : undefined,
+    ...searchWords(search).map(
+      (word) =>
+        sql`(instr(${sessions.searchKey}, ${word}) or ${ofGames(sql`instr(search_key, ${word})`)})`,
+    ),
   );
 }

@@ -1,7 +1,7 @@
 import { SHEET_DRAFT, type SessionDraft } from '@/domain/sessions/draft';
-import { LONGEST_MS, timingFrom } from '@/domain/sessions/timing';
+import { timingFrom } from '@/domain/sessions/timing';
 import { MINUTE } from '@/domain/time/clock';
-import { withSheet } from '@/domain/tools/scoreSheet';
+import { sheetLength, withSheet } from '@/domain/tools/scoreSheet';
 import type { Table } from '@/domain/tools/table';
 import { putDraft, readDraft, type OpenedDraft } from '../drafts/drafts';
 import type { Journal, Reader } from '../journal';
@@ -10,9 +10,6 @@ import { openLog } from '../sessions/sessionDrafts';
 import { tally } from '../tallies/tally';
 import { finishTimer } from '../timer/timerCommands';
 import { TABLE_DRAFT } from './table';
-
-/** A sheet filled in quicker than this was a final count, and says nothing of the game's length. */
-const KEPT_THROUGHOUT_MS = 10 * MINUTE;
 
 export interface NamedSheet {
   table: Table;
@@ -57,12 +54,12 @@ export async function logFromSheet(
   journal: Journal,
   sheet: NamedSheet,
   gameId: string,
+  lengthMs: number | null = null,
 ): Promise<SessionDraft> {
   const draft = await formFor(journal, sheet.table, gameId);
   const now = Math.floor(journal.clock.now() / MINUTE) * MINUTE;
-  const keptMs = Math.ceil((now - (sheet.table.startedAt ?? now)) / MINUTE) * MINUTE;
-  const timed = keptMs >= KEPT_THROUGHOUT_MS && keptMs <= LONGEST_MS;
-  const activeMs = timed ? keptMs : draft.timing.activeMs;
+  const activeMs =
+    lengthMs ?? sheetLength(sheet.table, journal.clock.now()) ?? draft.timing.activeMs;
   const timing = timingFrom(now - (activeMs ?? 0), activeMs, journal.clock.zone());
   return handOverSheet(journal, sheet, { ...draft, timing });
 }

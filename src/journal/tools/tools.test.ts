@@ -1,4 +1,4 @@
-import { tallies } from '@/db/schema';
+import { sessions, tallies } from '@/db/schema';
 import { ME } from '@/domain/players/player';
 import { blankSeat } from '@/domain/sessions/draft';
 import { MINUTE } from '@/domain/time/clock';
@@ -20,8 +20,9 @@ import { findGame } from '../games/gameChoices';
 import { keepSessionDraft, openLog } from '../sessions/sessionDrafts';
 import { readSession } from '../sessions/storedSession';
 import { discardTimer, finishTimer, startTimer } from '../timer/timerCommands';
-import { handOverSheet, logFromSheet, openSheetLog } from './handOverSheet';
+import { finishWithSheet, handOverSheet, logFromSheet, openSheetLog } from './handOverSheet';
 import { roll, rollHistory } from './rolls';
+import { saveSheet } from './saveSheet';
 import { getTable, keepTable } from './table';
 import { changeTurnTimer, claimZero, getTurnTimer, passTheTurn, pickFirstPlayer } from './turns';
 
@@ -131,6 +132,42 @@ describe('the score sheet', () => {
     expect([session.mode, session.scoring, session.outcome]).toEqual(result);
     expect([usualMode, scoring]).toEqual(rules);
     expect((await getTable(journal)).scoringChosen).toBe(false);
+  });
+
+  test.each([
+    ['a plain game is saved at once', {}, null, 1],
+    ['a game with no points is saved at once', { kind: 'video' }, null, 1],
+    ['a timed game is saved at once', {}, 30, 1],
+    ['a game that scores the other way waits', { scoring: 'low' }, null, 0],
+    ['a team game waits', { usualMode: 'teams' }, null, 0],
+    ['a co-op game waits', { usualMode: 'coop' }, null, 0],
+    ['a timer under a minute waits', {}, 0, 0],
+    ['a forgotten timer waits', {}, 7 * 60, 0],
+  ])('Save on the sheet: %s', async (_, game, timedMinutes, saved) => {
+    const journal = await testJournal();
+    const gameId = await addGame(journal, { title: 'Golf', kind: 'card', ...game });
+    const table = sheet([['10', '20']]);
+    if (timedMinutes !== null) await startTimer(journal, { gameId, agoMs: timedMinutes * MINUTE });
+    const draft =
+      (await finishWithSheet(journal, { table, names })) ??
+      (await logFromSheet(journal, { table, names }, gameId, 30 * MINUTE));
+    await saveSheet(journal, draft, table);
+    expect(await journal.db.select().from(sessions)).toMatchObject(
+      Array(saved).fill({ outcome: 'loss', activeMs: 30 * MINUTE }),
+    );
+    expect(hasScores(await getTable(journal))).toBe(saved === 0);
+  });
+
+  test('Save on the sheet waits when the session would overlap another', async () => {
+    const journal = await testJournal();
+    const gameId = await addGame(journal, { title: 'Golf', kind: 'card' });
+    await logPlay(journal, gameId);
+    journal.clock.pass(20);
+    const table = sheet([['10', '20']]);
+    const save = async (lengthMs) =>
+      saveSheet(journal, await logFromSheet(journal, { table, names }, gameId, lengthMs), table);
+    expect(await save(null)).toBeNull();
+    expect(await save(15 * MINUTE)).toMatchObject({ status: 'saved' });
   });
 
   test('its form is its own: kept for a corrected sheet, and apart from any abandoned one', async () => {

@@ -1,13 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import type { GameKind } from '@/domain/games/game';
-import { modeOf } from '@/domain/sessions/draft';
+import { ME } from '@/domain/players/player';
+import { modeOf, type SessionDraft } from '@/domain/sessions/draft';
 import { hasOpponents } from '@/domain/sessions/result';
 import { moods } from '@/domain/sessions/session';
 import { useT } from '@/i18n/useT';
 import type { Game } from '@/journal/games/gameChoices';
 import { recentLocations } from '@/journal/sessions/listSessions';
 import { Button } from '@/ui/Button';
-import { Choice, optionsOf } from '@/ui/Chip';
+import { Chip, Chips, Choice } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Emblem } from '@/ui/Icon';
 import { Stack } from '@/ui/layout';
@@ -29,68 +30,47 @@ const suits: Record<GameKind, { table: boolean; story: boolean }> = {
   phone: { table: false, story: true },
 };
 
-function LocationField({ draft, change }: FieldsProps): ReactNode {
-  const t = useT();
-  const places = optionsOf(useRead(recentLocations) ?? []);
-  const set = (location: string): void => change({ location });
-  return (
-    <Stack gap="xs">
-      <Field label={t.sessions.location} value={draft.location} onChange={set} />
-      {places.length > 0 && (
-        <Choice
-          bare
-          scroll
-          label={t.common.suggestions}
-          options={places}
-          value={draft.location}
-          onChange={set}
-          onClear={() => set('')}
-        />
-      )}
-    </Stack>
-  );
-}
+type PartProps = FieldsProps & { game: Game };
 
-/** What suits the game's kind or already holds something, and the rest when asked for. */
-export function DetailFields({ draft, change, game }: FieldsProps & { game: Game }): ReactNode {
+function OutcomeField({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
-  const [all, setAll] = useState(false);
-  const [had] = useState(draft);
-  const { table, story } = suits[game.kind];
   const mode = modeOf(draft);
-  const seated = had.seats.length > 1 || had.seats.some((seat) => seat.scoreText !== '');
+  if (hasOpponents(mode)) return null;
   const results = (['win', 'loss', 'draw'] as const).filter(
     (value) => mode === 'solo' || value !== 'draw',
   );
   return (
+    <Choice
+      label={t.sessions.outcome}
+      options={results.map((value) => ({
+        value,
+        label: t.common.outcomes[value],
+        lead: <Emblem name={value} scale={1.5} />,
+      }))}
+      value={draft.outcome}
+      onChange={(outcome) => change({ outcome })}
+      onClear={() => change({ outcome: 'none' })}
+    />
+  );
+}
+
+function StopNoteField({ draft, change, game }: PartProps): ReactNode {
+  const t = useT();
+  if (draft.purpose === 'edit') return null;
+  return (
+    <Field
+      multiline
+      label={t.sessions.stopNote}
+      value={draft.gameChanges.stopNote ?? game.stopNote ?? ''}
+      onChange={(stopNote) => change({ gameChanges: { ...draft.gameChanges, stopNote } })}
+    />
+  );
+}
+
+function KeepsakeFields({ draft, change }: FieldsProps): ReactNode {
+  const t = useT();
+  return (
     <>
-      {draft.purpose === 'finish' && <SheetOffer draft={draft} change={change} />}
-      {(all || table || seated || draft.scoreSheet) && (
-        <TableFields draft={draft} change={change} />
-      )}
-      {!hasOpponents(mode) && (
-        <Choice
-          label={t.sessions.outcome}
-          options={results.map((value) => ({
-            value,
-            label: t.common.outcomes[value],
-            lead: <Emblem name={value} scale={1.5} />,
-          }))}
-          value={draft.outcome}
-          onChange={(outcome) => change({ outcome })}
-          onClear={() => change({ outcome: 'none' })}
-        />
-      )}
-      {(all || story || had.moments.length > 0) && (
-        <MomentFields draft={draft} change={change} game={game} />
-      )}
-      {(all || story) && draft.purpose !== 'edit' && (
-        <Field
-          label={t.sessions.stopNote}
-          value={draft.gameChanges.stopNote ?? game.stopNote ?? ''}
-          onChange={(stopNote) => change({ gameChanges: { ...draft.gameChanges, stopNote } })}
-        />
-      )}
       <Choice
         label={t.sessions.mood}
         options={moods.map((value) => ({
@@ -105,16 +85,71 @@ export function DetailFields({ draft, change, game }: FieldsProps & { game: Game
       />
       <NoteAndPhotos draftKey={draft.key} value={draft} change={change} />
       <SessionScreenshots draft={draft} change={change} />
-      {(all || had.location !== '') && <LocationField draft={draft} change={change} />}
-      {(all || had.leftOut) && (
-        <Toggle
-          label={t.sessions.leftOut}
-          detail={t.sessions.leftOutHint}
-          value={draft.leftOut}
-          onChange={(leftOut) => change({ leftOut })}
-        />
+    </>
+  );
+}
+
+function LocationField({ draft, change }: FieldsProps): ReactNode {
+  const t = useT();
+  const others = useRead(recentLocations)?.filter((place) => place !== draft.location) ?? [];
+  const set = (location: string): void => change({ location });
+  return (
+    <Stack gap="xs">
+      <Field label={t.sessions.location} value={draft.location} onChange={set} />
+      {others.length > 0 && (
+        <Chips bare label={t.common.suggestions}>
+          {others.map((place) => (
+            <Chip key={place} label={place} onPress={() => set(place)} />
+          ))}
+        </Chips>
       )}
-      {!all && (
+    </Stack>
+  );
+}
+
+function LeftOutField({ draft, change }: FieldsProps): ReactNode {
+  const t = useT();
+  return (
+    <Toggle
+      label={t.sessions.leftOut}
+      detail={t.sessions.leftOutHint}
+      value={draft.leftOut}
+      onChange={(leftOut) => change({ leftOut })}
+    />
+  );
+}
+
+/** The form's parts in order, and whether each suits the game's kind or already holds something. */
+function partsFor(had: SessionDraft, kind: GameKind): [ComponentType<PartProps>, boolean][] {
+  const { table, story } = suits[kind];
+  const seated = had.seats.some((seat) => seat.playerId !== ME || seat.scoreText || seat.role);
+  return [
+    [TableFields, table || seated || had.scoreSheet !== null],
+    [OutcomeField, true],
+    [MomentFields, story || had.moments.length > 0],
+    [StopNoteField, story],
+    [KeepsakeFields, true],
+    [LocationField, had.location !== ''],
+    [LeftOutField, had.leftOut],
+  ];
+}
+
+/** The usual parts, and the rest when asked for. Those open where the button was, and so in sight. */
+export function DetailFields(props: PartProps): ReactNode {
+  const { draft, game } = props;
+  const t = useT();
+  const [all, setAll] = useState(false);
+  const [had] = useState(draft);
+  const parts = partsFor({ ...had, scoreSheet: draft.scoreSheet }, game.kind);
+  const those = (wanted: boolean): ReactNode =>
+    parts.map(([Part, usual], at) => usual === wanted && <Part key={at} {...props} />);
+  return (
+    <>
+      {draft.purpose === 'finish' && <SheetOffer {...props} />}
+      {those(true)}
+      {all ? (
+        those(false)
+      ) : (
         <Button
           look="quiet"
           icon="down"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ratings } from '@/domain/games/gameForm';
 import { momentKinds, type MomentKind } from '@/domain/sessions/session';
 import { useT } from '@/i18n/useT';
@@ -15,9 +15,11 @@ export function MomentFields({ draft, change, game }: FieldsProps & { game: Game
   const t = useT();
   const { moments, gameChanges } = draft;
   const has = (kind: MomentKind): boolean => moments.some((moment) => moment.kind === kind);
+  const [toggled, setToggled] = useState(false);
   const changeGame = (part: typeof gameChanges): void =>
     change({ gameChanges: { ...gameChanges, ...part } });
   const toggle = (kind: MomentKind): void => {
+    setToggled(true);
     if (!has(kind)) return change({ moments: [...moments, { kind, label: null }] });
     change({ moments: moments.filter((moment) => moment.kind !== kind) });
     // What the credits offered goes with them.
@@ -38,6 +40,7 @@ export function MomentFields({ draft, change, game }: FieldsProps & { game: Game
       </Chips>
       {has('custom') && (
         <Field
+          autoFocus={toggled}
           label={t.sessions.customMoment}
           value={moments.find((moment) => moment.kind === 'custom')?.label ?? ''}
           onChange={(label) =>

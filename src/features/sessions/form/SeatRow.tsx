@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TableResult } from '@/domain/sessions/draft';
 import { hasOpponents, sideScore } from '@/domain/sessions/result';
 import { parseScore } from '@/domain/sessions/score';
-import { withSeatChanged, withWinnerToggled } from '@/domain/sessions/seating';
+import { withNextTeam, withSeatChanged, withWinnerToggled } from '@/domain/sessions/seating';
 import { useT } from '@/i18n/useT';
 import { Avatar } from '@/ui/Avatar';
 import { Chip } from '@/ui/Chip';
@@ -13,8 +13,8 @@ import { Inline, Stack } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import type { Sitter } from '../../players/usePlayers';
-import { seatDetail } from '../describe';
 import type { FieldsProps } from './fields';
+import { TeamToken } from './TeamToken';
 
 interface SeatRowProps extends FieldsProps {
   result: TableResult;
@@ -46,14 +46,28 @@ export function SeatRow({
     total !== null &&
     (result.mode === 'teams' || /\d\s*[+-]/.test(scoreText)) &&
     `=\u00a0${t.format.score(total)}`;
+  // A stored score or a sheet's total comes with a point, whatever the language.
+  const written =
+    seat.score !== null && scoreText === String(seat.score)
+      ? t.format.score(seat.score)
+      : scoreText;
+  const team = seat.team === null ? '' : t.sessions.teamNumber(seat.team);
+  const standing = [team, spelled].filter(Boolean).join(' ');
   return (
     <Stack gap="none" testID="seat-row">
       <Inline gap="xs">
+        {seat.team !== null && (
+          <TeamToken
+            team={seat.team}
+            label={t.sessions.switchTeam(who.name, team)}
+            onPress={() => change((table) => withNextTeam(table, index))}
+          />
+        )}
         <Stack fill>
           <Row
             title={who.name}
-            detail={[seatDetail(seat, t), spelled].filter(Boolean).join(' ')}
-            lead={<Avatar {...who} />}
+            detail={[standing, seat.role].filter(Boolean).join(' · ')}
+            lead={seat.team === null && <Avatar {...who} />}
             trail={null}
             onPress={onOpen}
           />
@@ -64,7 +78,7 @@ export function SeatRow({
               ref={scoreRef}
               label={t.sessions.scoreOf(who.name)}
               placeholder={t.sessions.score}
-              value={scoreText}
+              value={written}
               enterKeyHint="next"
               submitBehavior="submit"
               onSubmitEditing={onNextScore}

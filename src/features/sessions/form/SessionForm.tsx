@@ -7,12 +7,7 @@ import { restoreSession } from '@/journal/sessions/deleteSession';
 import { usualPlay } from '@/journal/sessions/newDraft';
 import { saveSession, type SaveProblem } from '@/journal/sessions/saveSession';
 import { keepSessionDraft } from '@/journal/sessions/sessionDrafts';
-import { Button } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
 import { useToast } from '@/ui/Toast';
-import { GameCover } from '../../games/GameCover';
-import { GamePicker } from '../../games/GamePicker';
 import { SaveFooter } from '../../photos/SaveFooter';
 import { useRewardMoment } from '../../rewards/RewardMoment';
 import { Screen } from '../../shell/Screen';
@@ -22,6 +17,7 @@ import { useKept } from '../../shell/useKept';
 import { useOnce } from '../../shell/useOnce';
 import { useRead } from '../../shell/useRead';
 import { DetailFields } from './DetailFields';
+import { GameField } from './GameField';
 import { WhenFields } from './WhenFields';
 
 export interface SessionFormProps {
@@ -39,7 +35,6 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
   const run = useCommand();
   const toast = useToast();
   const celebrate = useRewardMoment();
-  const [picking, setPicking] = useState(false);
   const [problem, setProblem] = useState<SaveProblem | null>(null);
   const [draft, change] = useKept(initial, (typed) => {
     setProblem(null);
@@ -71,21 +66,9 @@ export function SessionForm({ initial, notice, actions, onSaved }: SessionFormPr
       footer={<SaveFooter problem={problem && t.sessions.problems[problem]} onSave={save} />}
     >
       {notice?.(draft)}
-      {game && (
-        <Row
-          title={game.title}
-          detail={t.common.kinds[game.kind]}
-          lead={<GameCover game={game} size={48} />}
-          trail={<Icon name="swap" colour="amber" scale={1.5} label={t.sessions.changeGame} />}
-          onPress={() => setPicking(true)}
-        />
-      )}
-      {(game === null || draft.gameId === null) && (
-        <Button big icon="search" label={t.sessions.chooseGame} onPress={() => setPicking(true)} />
-      )}
+      <GameField game={draft.gameId === null ? null : game} onPick={pickGame} />
       <WhenFields draft={draft} change={change} />
       {game && <DetailFields key={game.id} draft={draft} change={change} game={game} />}
-      {picking && <GamePicker adds onPick={pickGame} onClose={() => setPicking(false)} />}
     </Screen>
   );
 }

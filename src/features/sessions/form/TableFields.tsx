@@ -1,18 +1,20 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { modes, scorings } from '@/domain/games/game';
-import { blankSeat, tableResult } from '@/domain/sessions/draft';
+import { blankSeat, overrulesScores, tableResult } from '@/domain/sessions/draft';
 import { hasOpponents } from '@/domain/sessions/result';
 import { withMode, withSeat } from '@/domain/sessions/seating';
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
-import { Chip, Chips, Choice, optionsOf } from '@/ui/Chip';
+import { Choice, optionsOf } from '@/ui/Chip';
 import type { FieldHandle } from '@/ui/Field';
 import { Emblem, Icon } from '@/ui/Icon';
 import { Inline, Stack } from '@/ui/layout';
 import { Section } from '@/ui/Section';
+import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { SeatOffers } from '../../players/SeatOffers';
 import { usePlayers } from '../../players/usePlayers';
+import { useSitters } from '../../players/useSitters';
 import type { FieldsProps } from './fields';
 import { SeatRow } from './SeatRow';
 import { SeatSheet } from './SeatSheet';
@@ -24,14 +26,14 @@ function Rules({ draft, change }: FieldsProps): ReactNode {
   if (!open) {
     const label = `${t.common.modes[mode]} · ${t.common.scorings[draft.scoring]}`;
     return (
-      <Chips bare label={t.sessions.rules}>
-        <Chip
-          label={label}
-          spoken={`${t.sessions.rules}: ${label}`}
-          lead={<Icon name="down" colour="muted" scale={1} />}
-          onPress={() => setOpen(true)}
-        />
-      </Chips>
+      <Tap label={`${t.sessions.rules}: ${label}`} onPress={() => setOpen(true)}>
+        <Inline>
+          <Text variant="small" colour="amberLight" fill>
+            {label}
+          </Text>
+          <Icon name="edit" colour="amber" scale={1.5} />
+        </Inline>
+      </Tap>
     );
   }
   const shared = modes.filter((value) => value !== 'solo');
@@ -57,7 +59,8 @@ function Rules({ draft, change }: FieldsProps): ReactNode {
 
 export function TableFields({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
-  const { all, sitter } = usePlayers();
+  const { all } = usePlayers();
+  const sitters = useSitters(draft.seats);
   const [opened, setOpened] = useState<number | null>(null);
   const scores = useRef<(FieldHandle | null)[]>([]);
   const result = tableResult(draft);
@@ -77,14 +80,14 @@ export function TableFields({ draft, change }: FieldsProps): ReactNode {
       <Rules draft={draft} change={change} />
       <Stack gap="none">
         {all &&
-          draft.seats.map((it, index) => (
+          sitters.map((who, index) => (
             <SeatRow
               key={index}
               draft={draft}
               change={change}
               result={result}
               index={index}
-              who={sitter(it)}
+              who={who}
               scoreRef={(field) => void (scores.current[index] = field)}
               onNextScore={() =>
                 scores.current[index + 1]
@@ -95,6 +98,11 @@ export function TableFields({ draft, change }: FieldsProps): ReactNode {
             />
           ))}
       </Stack>
+      {draft.seats.length > 1 && (
+        <Text variant="small" colour="muted">
+          {result.mode === 'teams' ? t.sessions.teamsHint : t.sessions.seatHint}
+        </Text>
+      )}
       <SeatOffers seated={draft.seats} onSeat={seat} />
       {hasOpponents(result.mode) && (
         <Inline wrap justify="space-between">
@@ -104,9 +112,9 @@ export function TableFields({ draft, change }: FieldsProps): ReactNode {
               <Text variant="heading">{t.common.outcomes[result.outcome]}</Text>
             )}
           </Inline>
-          {draft.winnersByHand && draft.scoring !== 'none' && (
+          {overrulesScores(draft) && (
             <Button
-              look="quiet"
+              icon="undo"
               label={t.sessions.byScore}
               onPress={() => change({ winnersByHand: false })}
             />
@@ -114,7 +122,13 @@ export function TableFields({ draft, change }: FieldsProps): ReactNode {
         </Inline>
       )}
       {opened !== null && (
-        <SeatSheet draft={draft} change={change} index={opened} onClose={() => setOpened(null)} />
+        <SeatSheet
+          draft={draft}
+          change={change}
+          index={opened}
+          name={sitters[opened]?.name ?? ''}
+          onClose={() => setOpened(null)}
+        />
       )}
     </Section>
   );

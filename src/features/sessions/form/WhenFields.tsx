@@ -3,6 +3,7 @@ import { dayPicked, endPicked, lengthTyped, startPicked } from '@/domain/session
 import { looksForgotten } from '@/domain/sessions/timer';
 import { endOf, zoneOf } from '@/domain/sessions/timing';
 import { timingProblem } from '@/domain/sessions/timingProblem';
+import { HOUR } from '@/domain/time/clock';
 import { addDays, timeOfDayAt, type Day, type TimeOfDay } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
 import { overlappingGame } from '@/journal/sessions/listSessions';
@@ -20,6 +21,7 @@ import type { FieldsProps } from './fields';
 import { LengthFields } from './LengthFields';
 
 const EVENING = { hour: 19, minute: 0 };
+const LIKELY_LENGTHS_MS = [1, 2, 3, 4].map((hours) => hours * HOUR);
 
 function Pickers({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
@@ -41,7 +43,9 @@ function Pickers({ draft, change }: FieldsProps): ReactNode {
         {start ? (
           <TimePicker label={t.sessions.startTime} value={start} onChange={setStart} />
         ) : (
-          <Button fill label={t.sessions.addStartTime} onPress={() => setStart(EVENING)} />
+          <Stack fill>
+            <Button icon="plus" label={t.sessions.startTime} onPress={() => setStart(EVENING)} />
+          </Stack>
         )}
       </Inline>
       {draft.purpose === 'log' && (
@@ -66,6 +70,27 @@ function Pickers({ draft, change }: FieldsProps): ReactNode {
   );
 }
 
+/** Stays once it is answered, so that the fields under it do not jump while they are typed in. */
+function ForgottenTimer({ draft, change }: FieldsProps): ReactNode {
+  const t = useT();
+  const { clock } = useJournal();
+  const asks = draft.timing.activeMs === draft.knownTiming?.activeMs;
+  const measured = describeLength(draft.knownTiming?.activeMs ?? null, t);
+  return (
+    <Notice
+      tone={asks ? 'warning' : 'info'}
+      text={asks ? t.sessions.forgotten : t.sessions.corrected(measured)}
+    >
+      <Choice
+        label={t.sessions.playedFor}
+        options={LIKELY_LENGTHS_MS.map((value) => ({ value, label: t.format.duration(value) }))}
+        value={draft.timing.activeMs}
+        onChange={(activeMs) => change(lengthTyped(draft, activeMs, clock))}
+      />
+    </Notice>
+  );
+}
+
 /** A measured session shows its time in a line, unless there is something to correct. */
 export function WhenFields({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
@@ -78,7 +103,7 @@ export function WhenFields({ draft, change }: FieldsProps): ReactNode {
   const overlap = useRead(overlappingGame, draft.sessionId, timing);
   return (
     <Stack>
-      {forgotten && <Notice tone="warning" text={t.sessions.forgotten} />}
+      {forgotten && <ForgottenTimer draft={draft} change={change} />}
       {open ? (
         <Pickers draft={draft} change={change} />
       ) : (

@@ -1,8 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { dieGrid } from '@/art/dice/die';
 import {
   diceOf,
-  dieSides,
   MAX_DICE,
   MAX_MODIFIER,
   naturals,
@@ -14,9 +12,8 @@ import { useT } from '@/i18n/useT';
 import { roll, rollHistory, type StoredRoll } from '@/journal/tools/rolls';
 import { feel } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
-import { Caption, Choice } from '@/ui/Chip';
+import { Caption } from '@/ui/Chip';
 import { Inline, Stack } from '@/ui/layout';
-import { PixelArt } from '@/ui/PixelArt';
 import { Stepper } from '@/ui/Stepper';
 import { PendingScreen } from '../../shell/Screen';
 import { useCommand } from '../../shell/useCommand';
@@ -24,6 +21,7 @@ import { useRead } from '../../shell/useRead';
 import { ToolScreen } from '../ToolScreen';
 import { useCountdown } from '../useCountdown';
 import { DiceTray } from './DiceTray';
+import { DieChoice } from './DieChoice';
 import { RollHistory } from './RollHistory';
 
 const TUMBLE_MS = [55, 55, 60, 70, 80, 100];
@@ -33,18 +31,8 @@ function DicePicker({ dice, onChange }: { dice: Dice; onChange: (dice: Dice) => 
   const words = useT().tools.dice;
   return (
     <Stack>
-      <Choice
-        bare
-        label={words.die}
-        options={dieSides.map((value) => ({
-          value,
-          label: `d${value}`,
-          lead: <PixelArt grid={dieGrid(value)} scale={0.75} />,
-        }))}
-        value={dice.sides}
-        onChange={(sides) => onChange({ ...dice, sides })}
-      />
-      <Inline wrap justify="space-between">
+      <DieChoice value={dice.sides} onChange={(sides) => onChange({ ...dice, sides })} />
+      <Inline wrap justify="space-around">
         <Stack gap="none" align="center">
           <Caption>{words.count}</Caption>
           <Stepper

@@ -8,16 +8,17 @@ import { Inline, Panel } from '@/ui/layout';
 import { PixelArt } from '@/ui/PixelArt';
 import { Text } from '@/ui/Text';
 import { sizes, space } from '@/ui/tokens';
+import { useShortScreen } from '../useShortScreen';
 
-const FELT_HEIGHT = 160;
+const FELT_HEIGHT = { usual: 160, short: 96 };
 /** The screen's padding and the frames on both sides. */
 const AROUND_FELT = 48;
 const HOPS = [-12, 4, -8, 8, -4, 0];
 
 /** The largest scale in whole device pixels at which the dice fit, in one row or two. */
-function scaleFor(count: number, width: number): number {
+function scaleFor(count: number, width: number, height: number): number {
   const inRows = (rows: number): number =>
-    Math.min(width / Math.ceil(count / rows), FELT_HEIGHT / rows) / DIE_SIZE;
+    Math.min(width / Math.ceil(count / rows), height / rows) / DIE_SIZE;
   return Math.floor(PixelRatio.get() * Math.max(inRows(1), inRows(2))) / PixelRatio.get();
 }
 
@@ -39,12 +40,20 @@ interface DiceTrayProps {
 export function DiceTray({ dice, roll, frame }: DiceTrayProps): ReactNode {
   const words = useT().tools.dice;
   const width = Math.min(useWindowDimensions().width, sizes.column) - AROUND_FELT;
-  const scale = scaleFor(dice.count, width);
+  const height = FELT_HEIGHT[useShortScreen() ? 'short' : 'usual'];
+  const scale = scaleFor(dice.count, width, height);
+  const side = scale * DIE_SIZE;
+  const perRow = dice.count * side > width ? Math.ceil(dice.count / 2) : dice.count;
   const lucky = roll !== null && naturals(roll, 20) > 0;
   const unlucky = roll !== null && naturals(roll, 1) > 0;
   return (
     <Panel look={lucky ? 'lit' : 'timber'} align="center" gap="xs" style={styles.tray}>
-      <Inline wrap gap="none" justify="center" style={styles.felt}>
+      <Inline
+        wrap
+        gap="none"
+        justify="center"
+        style={[styles.felt, { height, width: Math.ceil(perRow * side) + sizes.pixel }]}
+      >
         {Array.from({ length: dice.count }, (_, die) => (
           <View key={die} style={frame > 0 && tumbled(frame, die)}>
             <PixelArt grid={dieGrid(dice.sides, roll?.values[die])} scale={scale} />
@@ -74,6 +83,6 @@ export function DiceTray({ dice, roll, frame }: DiceTrayProps): ReactNode {
 
 const styles = StyleSheet.create({
   tray: { paddingHorizontal: 0 },
-  felt: { height: FELT_HEIGHT, alignContent: 'center', alignSelf: 'stretch' },
+  felt: { alignContent: 'center' },
   total: { fontSize: 48, lineHeight: 52, paddingTop: space.s },
 });

@@ -13,11 +13,12 @@ import {
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
 import { Field, ScoreField, type FieldHandle } from '@/ui/Field';
-import { Inline } from '@/ui/layout';
+import { Inline, Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
+import { useColumnWidth } from '@/ui/useColumnWidth';
 import { useJournal } from '../../shell/useJournal';
 import type { TableToolProps } from '../AtTheTable';
 import { SheetLine } from './SheetLine';
@@ -33,6 +34,7 @@ export function Rounds({ table, change, sitters, children }: RoundsProps): React
   const t = useT();
   const toast = useToast();
   const { clock } = useJournal();
+  const [screenWidth] = useColumnWidth();
   const words = t.tools.sheet;
   const fields = useRef(new Map<string, FieldHandle | null>());
   const [added, setAdded] = useState<number | null>(null);
@@ -90,7 +92,9 @@ export function Rounds({ table, change, sitters, children }: RoundsProps): React
           onPress={addRound}
         />
       </Inline>
-      {children}
+      <Stack gap="xs" style={{ maxWidth: screenWidth }}>
+        {children}
+      </Stack>
       {edited !== null && (
         <Sheet title={words.round(edited + 1)} onClose={() => setEdited(null)}>
           <Field

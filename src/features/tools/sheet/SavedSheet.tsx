@@ -7,15 +7,20 @@ import { Divider } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text, type TextProps } from '@/ui/Text';
 import { usePlayers } from '../../players/usePlayers';
-import { SheetLine, SheetPaper } from './SheetLine';
+import { SheetLine, SheetPaper, widthFor } from './SheetLine';
+
+/** That of a heading. */
+const TOTAL_SIZE = 24;
 
 function Line({ head, cells, ...look }: { head: string; cells: string[] } & TextProps): ReactNode {
   return (
     <SheetLine
       head={
-        <Text variant="small" colour="muted">
-          {head}
-        </Text>
+        head !== '' && (
+          <Text variant="small" colour="muted">
+            {head}
+          </Text>
+        )
       }
       cells={cells.map((text, seat) => (
         <Text key={seat} align="center" {...look}>
@@ -39,9 +44,9 @@ export function SavedSheet({ sheet: { columns, rounds } }: { sheet: SavedScoreSh
   );
   return (
     <Section title={t.tools.names.scoreSheet}>
-      <SheetPaper columns={columns.length}>
+      <SheetPaper columns={columns.length} least={widthFor(totals, TOTAL_SIZE)}>
         <Stack testID="saved-sheet">
-          <Line head="" cells={names} variant="strong" numberOfLines={1} />
+          <Line head="" cells={names} variant="small" numberOfLines={1} />
           <Divider />
           {rounds.map(({ name, scores }, round) => (
             <Line

@@ -1,32 +1,36 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { firstInvalidCell, hasScores, wiped, withScoring } from '@/domain/tools/scoreSheet';
+import {
+  firstInvalidCell,
+  hasScores,
+  standings,
+  wiped,
+  withScoring,
+} from '@/domain/tools/scoreSheet';
 import { useT } from '@/i18n/useT';
-import { finishWithSheet, logFromSheet } from '@/journal/tools/handOverSheet';
-import { Button, IconButton } from '@/ui/Button';
+import { getTimer } from '@/journal/timer/storedTimer';
+import { IconButton } from '@/ui/Button';
 import { Choice, optionsOf } from '@/ui/Chip';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/states';
+import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { space } from '@/ui/tokens';
-import { GamePicker } from '../../games/GamePicker';
-import { useCommand } from '../../shell/useCommand';
-import { useGo } from '../../shell/useGo';
-import { useOnce } from '../../shell/useOnce';
+import { useRead } from '../../shell/useRead';
 import { AtTheTable, type TableToolProps } from '../AtTheTable';
 import { ToolScreen } from '../ToolScreen';
 import { Rounds } from './Rounds';
-import { SheetPaper } from './SheetLine';
-import { Standings } from './Standings';
+import { SaveSheet } from './SaveSheet';
+import { SheetPaper, widthFor } from './SheetLine';
+import { SMALLEST_TOTAL, Standings } from './Standings';
 
 function ScoreSheet({ title, table, change, sitters, seating, offers }: TableToolProps): ReactNode {
   const t = useT();
-  const go = useGo();
-  const run = useCommand();
   const toast = useToast();
   const words = t.tools.sheet;
-  const [pickingGame, setPickingGame] = useState(false);
+  const timer = useRead(getTimer);
   const sheet = { table, names: sitters.map(({ name }) => name) };
+  const totals = standings(table).map(({ total }) => total);
   const scored = hasScores(table);
   const invalid = firstInvalidCell(table);
   const invalidName =
@@ -36,14 +40,6 @@ function ScoreSheet({ title, table, change, sitters, seating, offers }: TableToo
       table.rounds[invalid.round]?.trim() || words.round(invalid.round + 1),
     );
 
-  const save = useOnce(async () => {
-    const timed = await run(finishWithSheet, sheet);
-    if (timed?.value) go.replace('finish');
-    else if (timed) setPickingGame(true);
-  });
-  const log = async (game: string): Promise<void> => {
-    if (await run(logFromSheet, sheet, game)) go.replace('log', { game, from: 'sheet' });
-  };
   const wipe = (): void => {
     change(wiped);
     toast({ text: words.wiped, undo: () => change(table) });
@@ -62,18 +58,12 @@ function ScoreSheet({ title, table, change, sitters, seating, offers }: TableToo
       footer={
         <>
           {invalidName && <Notice tone="problem" text={words.invalid(invalidName)} />}
-          <Button
-            look="primary"
-            icon="check"
-            label={t.common.save}
-            disabled={!scored || invalid !== null}
-            onPress={save}
-          />
+          <SaveSheet sheet={sheet} disabled={!scored || invalid !== null} />
         </>
       }
     >
       <Stack fill gap="xs" style={styles.page}>
-        <SheetPaper columns={sitters.length}>
+        <SheetPaper columns={sitters.length} least={widthFor(totals, SMALLEST_TOTAL)}>
           <Standings table={table} sitters={sitters} />
           <Rounds table={table} change={change} sitters={sitters}>
             <Choice
@@ -84,10 +74,14 @@ function ScoreSheet({ title, table, change, sitters, seating, offers }: TableToo
               onChange={(scoring) => change((current) => withScoring(current, scoring))}
             />
             {!scored && offers}
+            {scored && timer && (
+              <Text variant="small" colour="muted">
+                {words.finishes(timer.game.title)}
+              </Text>
+            )}
           </Rounds>
         </SheetPaper>
       </Stack>
-      {pickingGame && <GamePicker adds onPick={log} onClose={() => setPickingGame(false)} />}
     </ToolScreen>
   );
 }

@@ -5,11 +5,11 @@ import { handOverSheet } from '@/journal/tools/handOverSheet';
 import { getTable } from '@/journal/tools/table';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/states';
+import { useSitters } from '../../players/useSitters';
 import type { FieldsProps } from '../../sessions/form/fields';
 import { useCommand } from '../../shell/useCommand';
 import { useOnce } from '../../shell/useOnce';
 import { useRead } from '../../shell/useRead';
-import { useSitters } from '../useSitters';
 
 /** For whoever kept score and then pressed Finish, and not Save on the sheet. */
 export function SheetOffer({ draft, change }: FieldsProps): ReactNode {

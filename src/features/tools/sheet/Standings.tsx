@@ -9,14 +9,22 @@ import { Panel, Stack } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import type { Sitter } from '../../players/usePlayers';
-import { SheetLine } from './SheetLine';
+import { SheetLine, useSheetLayout, widthFor } from './SheetLine';
+
+const TOTAL_SIZES = [32, 24];
+export const SMALLEST_TOTAL = 16;
 
 /** The columns' headings, each with its running total. Whoever leads wears the crown. */
 export function Standings({ table, sitters }: { table: Table; sitters: Sitter[] }): ReactNode {
   const t = useT();
-  const cells = standings(table).map(({ total, winner }, seat) => {
-    const who = sitters[seat]!;
+  const { crowded, columnWidth } = useSheetLayout();
+  const columns = standings(table);
+  const totals = columns.map(({ total }) => total);
+  const fontSize =
+    TOTAL_SIZES.find((size) => widthFor(totals, size) <= columnWidth) ?? SMALLEST_TOTAL;
+  const cells = columns.map(({ total, winner }, seat) => {
     const score = total === null ? '–' : t.format.score(total);
+    const who = sitters[seat]!;
     const ink = winner ? 'onAmber' : 'text';
     return (
       <Panel
@@ -40,14 +48,14 @@ export function Standings({ table, sitters }: { table: Table; sitters: Sitter[] 
           variant="heading"
           colour={ink}
           align="center"
-          style={score.length < 4 && styles.total}
+          style={{ fontSize, lineHeight: fontSize + space.xs }}
         >
           {score}
         </Text>
       </Panel>
     );
   });
-  const head = (
+  const head = !crowded && (
     <Text variant="label" colour="amber">
       {t.tools.sheet.total}
     </Text>
@@ -58,5 +66,4 @@ export function Standings({ table, sitters }: { table: Table; sitters: Sitter[] 
 const styles = StyleSheet.create({
   standing: { flexGrow: 1, paddingHorizontal: 0, paddingVertical: space.xs },
   token: { height: space.xxl },
-  total: { fontSize: 32, lineHeight: 36 },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { runOfTheLight, type Hop } from '@/domain/tools/firstPlayer';
 import type { Table } from '@/domain/tools/table';
 import { useT } from '@/i18n/useT';
@@ -16,9 +16,12 @@ import { useOnce } from '../../shell/useOnce';
 import { AtTheTable, type TableToolProps } from '../AtTheTable';
 import { ToolScreen } from '../ToolScreen';
 import { useCountdown } from '../useCountdown';
+import { useShortScreen } from '../useShortScreen';
+import { LargeName } from './LargeName';
 
 function FirstPlayer({ title, table, sitters, seating, offers }: TableToolProps): ReactNode {
   const words = useT().tools.first;
+  const short = useShortScreen();
   const run = useCommand();
   const [drawn, setDrawn] = useState<{ seats: Table['seats']; hops: Hop[] } | null>(null);
   const light = useCountdown(() => feel('fanfare'));
@@ -62,21 +65,14 @@ function FirstPlayer({ title, table, sitters, seating, offers }: TableToolProps)
           {settled ? words.firstMove : who ? '…' : enough ? words.fair : words.tooFew}
         </Text>
         {who ? (
-          <Avatar {...who} size={settled ? 96 : 72} />
+          <Avatar {...who} size={short ? 56 : settled ? 96 : 72} />
         ) : (
-          <Emblem name="firstPlayer" scale={6} />
+          <Emblem name="firstPlayer" scale={short ? 3 : 6} />
         )}
         {who && (
-          <Text
-            testID={settled ? 'first-player' : undefined}
-            variant="title"
-            colour="amberLight"
-            align="center"
-            numberOfLines={2}
-            style={styles.name}
-          >
-            {who.name}
-          </Text>
+          <View testID={settled ? 'first-player' : undefined} style={styles.name}>
+            <LargeName name={who.name} colour="amberLight" />
+          </View>
         )}
       </Panel>
       <Inline wrap gap="xs" justify="center" align="stretch">
@@ -105,7 +101,7 @@ export function FirstPlayerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { minHeight: 220, flexGrow: 1 },
-  name: { fontSize: 40, lineHeight: 48 },
+  stage: { flexGrow: 1 },
+  name: { alignSelf: 'stretch' },
   seat: { width: 76, paddingHorizontal: space.xs, paddingVertical: space.xs },
 });

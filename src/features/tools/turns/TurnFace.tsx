@@ -11,6 +11,7 @@ import { colours, playerInks, sizes, space } from '@/ui/tokens';
 import type { Sitter } from '../../players/usePlayers';
 import { useCommand } from '../../shell/useCommand';
 import { useNow } from '../../shell/useNow';
+import { LargeName } from './LargeName';
 
 const REDRAW_MS = 200;
 /** Five figures as wide as they are tall, and some room at the sides. */
@@ -52,11 +53,7 @@ export function TurnFace({ timer, who, next, onPress }: TurnFaceProps): ReactNod
         <Text variant="heading" colour={ink} aria-live="polite">
           {left === 0 ? words.timeUp : words.turn(timer.turn)}
         </Text>
-        {who && (
-          <Text variant="title" colour={ink} align="center" numberOfLines={2} style={styles.name}>
-            {who.name}
-          </Text>
-        )}
+        {who && <LargeName name={who.name} colour={ink} />}
         <Text variant="giant" colour={ink} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
           {minutesAndSeconds(left)}
         </Text>
@@ -82,7 +79,6 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.m,
   },
-  name: { fontSize: 36, lineHeight: 44 },
   fuse: {
     alignSelf: 'stretch',
     flexDirection: 'row',

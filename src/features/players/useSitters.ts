@@ -1,10 +1,10 @@
 import { playerColours } from '@/domain/players/player';
-import type { Table } from '@/domain/tools/table';
+import type { Seat } from '@/domain/sessions/result';
 import { useT } from '@/i18n/useT';
-import { usePlayers, type Sitter } from '../players/usePlayers';
+import { usePlayers, type Sitter } from './usePlayers';
 
-/** By seat. Guests borrow the spare colours and, when unnamed, are numbered, to be told apart from afar. */
-export function useSitters(seats: Table['seats']): Sitter[] {
+/** By seat. Guests borrow the spare colours and, when unnamed, are numbered, to be told apart. */
+export function useSitters(seats: readonly Pick<Seat, 'playerId' | 'guestName'>[]): Sitter[] {
   const t = useT();
   const { sitter } = usePlayers();
   const guests = seats.filter((seat) => seat.playerId === null);
