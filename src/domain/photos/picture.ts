@@ -1,5 +1,4 @@
-export const pictureOrigins = ['screenshot', 'gallery', 'camera'] as const;
-export type PictureOrigin = (typeof pictureOrigins)[number];
+export type PictureOrigin = 'screenshot' | 'gallery' | 'camera';
 
 export const PICTURE_PATH = /^(pictures|covers)\/[\w-][\w.-]*$/;
 

@@ -2,7 +2,7 @@ const TERM = /[+-]*(?:\d+\.?\d*|\.\d+)/g;
 const LARGEST = 1e12;
 
 /** Scores are equal when they agree to three decimals. */
-export function roundScore(score: number): number {
+function roundScore(score: number): number {
   return Math.round(score * 1000) / 1000 + 0;
 }
 

@@ -27,7 +27,7 @@ export function readyTurnTimer(seconds: number, seat = 0): TurnTimer {
   return { seconds, seat, turn: 1, clock: { state: 'ready' } };
 }
 
-export function timeLeftMs({ seconds, clock }: TurnTimer, now: number): number {
+function timeLeftMs({ seconds, clock }: TurnTimer, now: number): number {
   switch (clock.state) {
     case 'ready':
       return seconds * SECOND;

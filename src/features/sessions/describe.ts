@@ -15,10 +15,6 @@ export function describeStart(
   return startedAt === null ? date : `${date}, ${t.format.time(timeOfDayAt(startedAt, utcOffset))}`;
 }
 
-export function describeLength(activeMs: number | null, t: Dictionary): string {
-  return activeMs === null ? t.sessions.noLength : t.format.duration(activeMs);
-}
-
 export function momentEmblem({ kind }: Pick<Moment, 'kind'>): EmblemName {
   return kind === 'custom' ? 'moment' : kind;
 }

@@ -18,7 +18,6 @@ export const sessions = {
   endTime: 'End time',
   hours: 'Hours',
   minutes: 'Minutes',
-  noLength: 'No length',
   forgotten: 'When did you stop? The timer ran for over 6 hours without a break.',
   corrected: (measured: string) => `The time is corrected. The timer itself ran for ${measured}.`,
   playedFor: 'Played for',

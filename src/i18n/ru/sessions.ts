@@ -18,7 +18,6 @@ export const sessions: Dictionary['sessions'] = {
   endTime: 'Конец',
   hours: 'Часы',
   minutes: 'Минуты',
-  noLength: 'Без длительности',
   forgotten: 'Когда игра закончилась? Таймер шёл больше 6 часов без перерыва.',
   corrected: (measured) => `Время исправлено. Сам таймер насчитал ${measured}.`,
   playedFor: 'Игра шла',

@@ -27,7 +27,7 @@ function encounters(iWon: 0 | 1, theyWon: 0 | 1): SQL<number> {
 }
 
 /** Hours together and head-to-head with each of these players that I have shared a session with. */
-export function companyWith({ db }: Reader, playerIds: string[]): Promise<Company[]> {
+function companyWith({ db }: Reader, playerIds: string[]): Promise<Company[]> {
   return db
     .select({
       playerId: sql<string>`${seats.playerId}`,

@@ -6,7 +6,7 @@ import type { Page, Reader } from '../journal';
 /** Who is a regular is judged by so many of the latest seats, however long the history. */
 const RECENT_SEATS = 1000;
 
-export const playerLabel = { id: players.id, name: players.name, colour: players.colour };
+const playerLabel = { id: players.id, name: players.name, colour: players.colour };
 
 export type Player = Pick<
   typeof players.$inferSelect,

@@ -16,7 +16,7 @@ import { Row } from '@/ui/Row';
 import { Notice } from '@/ui/states';
 import { useJournal, useToday } from '../../shell/useJournal';
 import { useRead } from '../../shell/useRead';
-import { describeLength, describeStart } from '../describe';
+import { describeStart } from '../describe';
 import type { FieldsProps } from './fields';
 import { LengthFields } from './LengthFields';
 
@@ -75,7 +75,7 @@ function ForgottenTimer({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
   const { clock } = useJournal();
   const asks = draft.timing.activeMs === draft.knownTiming?.activeMs;
-  const measured = describeLength(draft.knownTiming?.activeMs ?? null, t);
+  const measured = t.format.duration(draft.knownTiming?.activeMs ?? 0);
   return (
     <Notice
       tone={asks ? 'warning' : 'info'}
@@ -108,7 +108,7 @@ export function WhenFields({ draft, change }: FieldsProps): ReactNode {
         <Pickers draft={draft} change={change} />
       ) : (
         <Row
-          title={describeLength(timing.activeMs, t)}
+          title={t.format.duration(timing.activeMs ?? 0)}
           detail={describeStart(timing, today, t)}
           lead={<Emblem name="play" scale={3} />}
           trail={<Icon name="edit" colour="amber" scale={1.5} label={t.sessions.correctTime} />}
