@@ -192,3 +192,12 @@ test('a library gives its games their details, which a second library leaves alo
     genres: ['adventure', 'rpg'],
   });
 });
+
+test('a board game stays apart from the video game of its name, and joins a card game', async () => {
+  const journal = await testJournal();
+  await addGame(journal, { title: 'Lantern Watch', kind: 'card' });
+  expect(await bringIn(journal, bgStats)).toMatchObject({ games: 3 });
+  const library = sample('playnite.csv').replace('Ember Road', 'Harbor Lights');
+  expect(await bringIn(journal, library)).toMatchObject({ games: 2, changedGames: 0 });
+  expect(await journalTotals(journal)).toMatchObject({ priorMinutes: 6000 });
+});

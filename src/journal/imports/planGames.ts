@@ -1,4 +1,4 @@
-import { defaultRules } from '@/domain/games/game';
+import { defaultRules, type GameKind } from '@/domain/games/game';
 import { isMadeId, type OutsideGame, type Reading } from '@/domain/imports/reading';
 import { fold, textOrNull } from '@/domain/text/fold';
 import { MINUTE } from '@/domain/time/clock';
@@ -82,6 +82,8 @@ function fillIn(planning: Planning, game: Game, outside: OutsideGame): void {
   for (const tag of tags) plan.tags.push({ gameId: game.id, tag });
 }
 
+const onScreen = (kind: GameKind): boolean => kind === 'video' || kind === 'phone';
+
 /** By BoardGameGeek's id and then by name, but never a game that is another record of the same source. */
 function sameGame(
   { known }: Planning,
@@ -98,7 +100,10 @@ function sameGame(
   const named = games
     .under(fold(outside.title))
     .filter((game) => free(game) && !(outside.bggId && links.isClaimed(game.id, 'bgg')));
-  return named.find(({ kind }) => kind === outside.kind) ?? named[0];
+  // A board game and the video game made of it are two games. Only a sheet's kind is a mere guess.
+  const akin = ({ kind }: Game): boolean =>
+    source === 'sheet' || onScreen(kind) === onScreen(outside.kind);
+  return named.find(({ kind }) => kind === outside.kind) ?? named.find(akin);
 }
 
 /** The journal's game for each of the file's. One that the user has deleted is missing, and stays so. */
