@@ -13,6 +13,7 @@ test('import, see the statistics, export and undo', async ({ page }) => {
     'BGStatsExport.json',
     readFileSync('src/testing/importSamples/bgstats.json'),
   );
+  await press(page, /^You are Owner/);
   await expect(page.getByRole('radio', { name: 'Owner' })).toBeChecked();
   await press(page, 'Import');
   await expect(page.getByTestId('import-summary')).toContainText('8Sessions');

@@ -11,9 +11,15 @@ export function Counts({ counts }: { counts: ImportCounts }): ReactNode {
   return (
     <>
       <Figures>
-        {counted.map((name) => (
-          <Figure key={name} value={t.format.number(counts[name])} label={t.imports.counts[name]} />
-        ))}
+        {counted
+          .filter((name) => counts[name] > 0)
+          .map((name) => (
+            <Figure
+              key={name}
+              value={t.format.number(counts[name])}
+              label={t.imports.counts[name]}
+            />
+          ))}
       </Figures>
       {counts.changedGames > 0 && <Text>{t.imports.changedGames(counts.changedGames)}</Text>}
     </>

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
+import { gameChoices } from '@/journal/games/gameChoices';
 import { Emblem } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { GamePicker } from '../games/GamePicker';
 import { useOnce } from '../shell/useOnce';
+import { useRead } from '../shell/useRead';
 import { useExports } from './useExports';
 
 export function Exports(): ReactNode {
@@ -12,6 +14,8 @@ export function Exports(): ReactNode {
   const { csv, chronicle } = useExports();
   const shareCsv = useOnce(csv);
   const [picking, setPicking] = useState(false);
+  const someGame = useRead(gameChoices, '', { offset: 0, limit: 1 });
+  if (!someGame?.length) return null;
   return (
     <Section title={words.out}>
       <Row

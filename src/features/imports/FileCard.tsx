@@ -37,10 +37,10 @@ export function FileCard({ file, me, onCorrect, onMe }: FileCardProps): ReactNod
           onChange={(chosen) => onCorrect({ codePage: chosen })}
         />
       )}
+      {reading.players.length > 0 && <WhoAmI reading={reading} me={me} onMe={onMe} />}
       {sheet && (
         <SheetSettings sheet={sheet} ours={reading.source === 'diary'} onCorrect={onCorrect} />
       )}
-      {reading.players.length > 0 && <WhoAmI reading={reading} me={me} onMe={onMe} />}
     </Panel>
   );
 }

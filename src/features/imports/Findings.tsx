@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
-import { addsAnything, type Preview } from '@/journal/imports/planImport';
+import { addsAnything, type Preview, type Sampled } from '@/journal/imports/planImport';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Toggle } from '@/ui/Row';
@@ -71,22 +71,21 @@ export function Findings({
   const words = t.imports;
   const { counts, sample, knownSessions, knownGames, deleted, duplicates, flaws, missingPlays } =
     preview;
-  const played = ({
-    title,
-    day,
-    activeMs,
-  }: {
-    title: string;
-    day: string;
-    activeMs?: number | null;
-  }): string =>
-    [t.format.day(day), title, activeMs && t.format.duration(activeMs)].filter(Boolean).join(' · ');
+  const known = [
+    knownSessions && t.common.sessions(knownSessions),
+    knownGames && t.common.games(knownGames),
+  ].filter(Boolean);
+  const played = ({ title, day, activeMs }: Sampled): string =>
+    [day && t.format.day(day), title, activeMs && t.format.duration(activeMs)]
+      .filter(Boolean)
+      .join(' · ');
   return (
     <>
       <Section title={words.toAdd}>
         {addsAnything(counts) ? <Counts counts={counts} /> : <Notice text={words.nothingNew} />}
+        {sample.length > 0 && <Text variant="small">{words.forExample}</Text>}
         <Lines title={words.toAdd} items={sample} line={played} />
-        {knownSessions + knownGames > 0 && <Text>{words.known(knownSessions, knownGames)}</Text>}
+        {known.length > 0 && <Text>{words.known(known.join(', '))}</Text>}
         {deleted > 0 && <Text>{words.deleted(deleted)}</Text>}
       </Section>
       {missingPlays > 0 && <Notice tone="warning" text={words.missingPlays(missingPlays)} />}

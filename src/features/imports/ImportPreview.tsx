@@ -78,7 +78,7 @@ export function ImportPreview({ opened, notices, onClose }: ImportPreviewProps):
           <Inline wrap gap="xs">
             <Button
               fill
-              label={t.common.cancel}
+              label={preview && !unanswered && !ready ? t.common.close : t.common.cancel}
               onPress={() => (busy ? work.current?.abort() : onClose(null))}
             />
             <Button

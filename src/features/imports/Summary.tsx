@@ -34,6 +34,9 @@ export function Summary({
           <Button look="primary" label={words.seeStats} onPress={() => go.to('stats')} />
         </>
       )}
+      {summary.sessions === 0 && importId && (
+        <Button look="primary" label={words.seeGames} onPress={() => go.to('games')} />
+      )}
       {importId && (
         <Button look="quiet" icon="undo" label={words.undo} onPress={() => setAsking(true)} />
       )}

@@ -5,6 +5,7 @@ import { fold } from '@/domain/text/fold';
 import { useT } from '@/i18n/useT';
 import { Choice } from '@/ui/Chip';
 import { SearchField } from '@/ui/Field';
+import { Row } from '@/ui/Row';
 
 const OFFERED = 6;
 const NOBODY = '';
@@ -26,9 +27,23 @@ interface WhoAmIProps {
 export function WhoAmI({ reading, me, onMe }: WhoAmIProps): ReactNode {
   const t = useT();
   const [search, setSearch] = useState('');
+  const [asking, setAsking] = useState(false);
   const players = useMemo(() => mostSeenFirst(reading), [reading]);
   // A sheet that says "Me" leaves nothing to ask.
   if (reading.me === ME) return null;
+  const named = players.find(({ id }) => id === me);
+  if (named && !asking)
+    return (
+      <Row
+        title={t.imports.youAre(named.name)}
+        detail={t.imports.notMe}
+        onPress={() => setAsking(true)}
+      />
+    );
+  const pick = (id: string): void => {
+    setAsking(true);
+    onMe(id === NOBODY ? null : id);
+  };
   const found = players.filter(({ name }) => fold(name).includes(fold(search))).slice(0, OFFERED);
   const offered = [...new Set([...found, ...players.filter(({ id }) => id === me)])];
   return (
@@ -40,7 +55,7 @@ export function WhoAmI({ reading, me, onMe }: WhoAmIProps): ReactNode {
           { value: NOBODY, label: t.imports.noneOfThem },
         ]}
         value={me === null ? NOBODY : me}
-        onChange={(id) => onMe(id === NOBODY ? null : id)}
+        onChange={pick}
       />
       {players.length > OFFERED && (
         <SearchField label={t.imports.findMe} value={search} onChange={setSearch} />

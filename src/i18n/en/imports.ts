@@ -31,8 +31,8 @@ const questions: Record<Question['about'], (sample: string) => string> = {
 export const imports = {
   title: 'Bring your history in',
   intro:
-    'Plays from BG Stats or BoardGameGeek, a library from BoardGameGeek, HowLongToBeat, Playnite or Grouvee, or your own CSV. You will see what it holds before anything is added.',
-  limit: `Up to ${MOST_MEGABYTES} MB a file. Nothing is sent anywhere.`,
+    'An export from BG Stats, BoardGameGeek, HowLongToBeat, Playnite or Grouvee, or your own sheet as CSV.',
+  limit: `You will see what it holds before anything is added. Up to ${MOST_MEGABYTES} MB a file. Nothing is sent anywhere.`,
   choose: 'Choose a file',
   import: 'Import',
   reading: 'Reading…',
@@ -100,14 +100,16 @@ export const imports = {
   } satisfies Record<Role, string>,
   answerFirst: 'First answer the question above.',
   sayWhoFirst: 'First say which player is you.',
+  youAre: (name: string) => `You are ${name}`,
+  notMe: 'Choose someone else',
   whoAmI: 'Which of these is you?',
   noneOfThem: 'None of them',
   findMe: 'Find your name',
   toAdd: 'To be added',
   counts: { sessions: 'Sessions', games: 'Games', players: 'Players' },
   nothingNew: 'There is nothing new here.',
-  known: (sessions: number, games: number) =>
-    `Already in the journal: ${counted(sessions, 'session')}, ${counted(games, 'game')}.`,
+  known: (counts: string) => `Already in the journal: ${counts}.`,
+  forExample: 'For example:',
   changedGames: (count: number) =>
     `Details or time played before are filled in for ${counted(count, 'game')}.`,
   deleted: (count: number) => `Deleted by you earlier, and left so: ${format.number(count)}.`,
@@ -135,6 +137,7 @@ export const imports = {
   trophies: (count: number) => `It earned ${counted(count, 'trophy', 'trophies')}.`,
   rewards: 'Imported sessions count for statistics and trophies, and bring no food or gold.',
   seeStats: 'See statistics',
+  seeGames: 'See games',
   past: 'Earlier imports',
   undo: 'Undo import',
   undoOf: (name: string) => `Undo import: ${name}`,

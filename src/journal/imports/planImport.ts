@@ -1,5 +1,6 @@
 import { offsetsIn } from '@/domain/imports/playResult';
 import type { Reading } from '@/domain/imports/reading';
+import { MINUTE } from '@/domain/time/clock';
 import type { Reader } from '../journal';
 import { readKnown } from './known';
 import { emptyPlan, type ImportChoices, type Plan, type Planning } from './plan';
@@ -59,17 +60,35 @@ export function addsAnything(counts: ImportCounts): boolean {
   return Object.values(counts).some((count) => count > 0);
 }
 
+export interface Sampled {
+  title: string;
+  day?: string;
+  activeMs?: number | null;
+}
+
 export interface Preview
   extends Pick<Plan, 'knownSessions' | 'deleted' | 'duplicates' | 'flaws'>, Pick<Planned, 'me'> {
   counts: ImportCounts;
   knownGames: number;
-  /** The first of the sessions to come, to check by eye. */
-  sample: { title: string; day: string; activeMs: number | null }[];
+  /** The first of the sessions to come, or of a library's games, to check by eye. */
+  sample: Sampled[];
   /** Plays on BoardGameGeek that are in none of the pages seen so far. */
   missingPlays: number;
 }
 
 const SAMPLED = 3;
+
+function sampleOf({ plan: { sessions, games }, known }: Planned): Sampled[] {
+  if (sessions.length === 0)
+    return games
+      .slice(0, SAMPLED)
+      .map(({ title, priorMinutes }) => ({ title, activeMs: priorMinutes * MINUTE }));
+  return sessions.slice(0, SAMPLED).map(({ gameId, day, activeMs }) => ({
+    title: known.games.byId.get(gameId)?.title ?? '',
+    day,
+    activeMs,
+  }));
+}
 
 function missingPlays({ known }: Planned, readings: readonly Reading[]): number {
   const pages = readings.filter(({ playsInAll }) => playsInAll);
@@ -93,7 +112,7 @@ export async function previewImport(
   choices: ImportChoices,
 ): Promise<Preview> {
   const planned = await planImport(reader, readings, choices);
-  const { plan, known, me } = planned;
+  const { plan, me } = planned;
   const { knownSessions, deleted, duplicates, flaws } = plan;
   return {
     counts: countsOf(plan),
@@ -103,11 +122,7 @@ export async function previewImport(
     duplicates,
     flaws: flaws.sort((a, b) => a.file - b.file || a.row - b.row),
     me,
-    sample: plan.sessions.slice(0, SAMPLED).map(({ gameId, day, activeMs }) => ({
-      title: known.games.byId.get(gameId)?.title ?? '',
-      day,
-      activeMs,
-    })),
+    sample: sampleOf(planned),
     missingPlays: missingPlays(planned, readings),
   };
 }
