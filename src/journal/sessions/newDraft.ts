@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { players, seats, sessions } from '@/db/schema';
 import { defaultRules } from '@/domain/games/game';
 import { ME } from '@/domain/players/player';
@@ -32,6 +32,29 @@ async function sameSeats({ db }: Reader, sessionId: string): Promise<DraftSeat[]
       team: seat.team,
       role: seat.role,
     }));
+}
+
+/** The role in which a player last played a game, for one who comes back after missing a session. */
+export async function lastRole(
+  { db }: Reader,
+  gameId: string,
+  playerId: string,
+): Promise<string | null> {
+  const seat = await db
+    .select({ role: seats.role })
+    .from(sessions)
+    .crossJoin(seats)
+    .where(
+      and(
+        eq(sessions.gameId, gameId),
+        eq(seats.sessionId, sessions.id),
+        eq(seats.playerId, playerId),
+      ),
+    )
+    .orderBy(...latestFirst)
+    .limit(1)
+    .get();
+  return seat?.role ?? null;
 }
 
 export interface UsualPlay {

@@ -4,6 +4,7 @@ import { blankSeat, overrulesScores, tableResult } from '@/domain/sessions/draft
 import { hasOpponents } from '@/domain/sessions/result';
 import { withMode, withSeat } from '@/domain/sessions/seating';
 import { useT } from '@/i18n/useT';
+import { lastRole } from '@/journal/sessions/newDraft';
 import { Button } from '@/ui/Button';
 import { Choice, optionsOf } from '@/ui/Chip';
 import type { FieldHandle } from '@/ui/Field';
@@ -15,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { SeatOffers } from '../../players/SeatOffers';
 import { usePlayers } from '../../players/usePlayers';
 import { useSitters } from '../../players/useSitters';
+import { useCommand } from '../../shell/useCommand';
 import type { FieldsProps } from './fields';
 import { SeatRow } from './SeatRow';
 import { SeatSheet } from './SeatSheet';
@@ -59,6 +61,7 @@ function Rules({ draft, change }: FieldsProps): ReactNode {
 
 export function TableFields({ draft, change }: FieldsProps): ReactNode {
   const t = useT();
+  const run = useCommand();
   const { all } = usePlayers();
   const sitters = useSitters(draft.seats);
   const [opened, setOpened] = useState<number | null>(null);
@@ -70,9 +73,14 @@ export function TableFields({ draft, change }: FieldsProps): ReactNode {
   useEffect(() => {
     if (opponentCame) scores.current[0]?.focus();
   }, [opponentCame]);
-  const seat = (playerId: string | null): void => {
+  const seat = async (playerId: string | null): Promise<void> => {
     setOpponentCame(draft.seats.length === 1 && draft.seats[0]?.scoreText === '');
     change((table) => withSeat(table, blankSeat(playerId)));
+    const role = playerId && draft.gameId && (await run(lastRole, draft.gameId, playerId))?.value;
+    if (role)
+      change(({ seats }) => ({
+        seats: seats.map((it) => (it.playerId === playerId ? { ...it, role } : it)),
+      }));
   };
 
   return (
