@@ -1,4 +1,4 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE } from '@/domain/time/clock';
@@ -6,38 +6,7 @@ import { today } from '@/domain/time/days';
 import { JournalContext, TodayContext } from '@/features/shell/useJournal';
 import type { Journal } from '@/journal/journal';
 import { upkeep } from '@/journal/upkeep';
-
-/**
- * Holds answers back until the statements that are waiting have had their turn. A screen is then
- * drawn once with all that it asked for, and the drawing of one answer does not delay the next.
- */
-function afterWaitingStatements({ database }: Journal): (notify: () => void) => void {
-  let held: (() => void)[] = [];
-  const release = (): void => {
-    const due = held;
-    held = [];
-    due.forEach((notify) => notify());
-  };
-  return (notify) => {
-    // A journal that could not be opened has no screens to tell.
-    if (held.push(notify) === 1) database.alone(async () => release()).catch(() => undefined);
-  };
-}
-
-function createClient(journal: Journal): QueryClient {
-  notifyManager.setScheduler(afterWaitingStatements(journal));
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        staleTime: Infinity,
-        retry: false,
-        throwOnError: true,
-        refetchOnWindowFocus: false,
-      },
-    },
-  });
-}
+import { createQueryClient } from './queryClient';
 
 /** Gives the screens their journal, and keeps what they show in step with it and with the clock. */
 export function JournalProvider({
@@ -47,7 +16,7 @@ export function JournalProvider({
   journal: Journal;
   children: ReactNode;
 }): ReactNode {
-  const [client] = useState(() => createClient(journal));
+  const [client] = useState(createQueryClient);
   const [day, setDay] = useState(() => today(journal.clock));
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
@@ -52,7 +52,11 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
 }
 
 /** With `finishing`, a session waits on its form, and a launch without a link returns to it. */
-export function Navigation({ finishing }: { finishing: boolean }): ReactNode {
+export const Navigation = memo(function Navigation({
+  finishing,
+}: {
+  finishing: boolean;
+}): ReactNode {
   const root = useNavigationContainerRef<ParamListBase>();
   const [ready, setReady] = useState(false);
   useEffect(() => {
@@ -97,4 +101,4 @@ export function Navigation({ finishing }: { finishing: boolean }): ReactNode {
       </Overlays>
     </NavigationContainer>
   );
-}
+});

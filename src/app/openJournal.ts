@@ -1,6 +1,6 @@
 import { databaseBehind, openDatabase } from '@/db/database';
 import type { SqlDriver } from '@/db/driver';
-import { formatVersion, migrate, migrations } from '@/db/migrate';
+import { migrate, migrations } from '@/db/migrate';
 import { isStorageFull } from '@/features/shell/causeOf';
 import type { Archive } from '@/journal/backup/archive';
 import type { Watcher } from '@/journal/backup/refusal';
@@ -39,8 +39,6 @@ async function databaseName({ files }: World): Promise<string> {
 }
 
 async function snapshotBeforeUpdate(world: World, driver: SqlDriver): Promise<void> {
-  const format = await formatVersion(driver);
-  if (format === 0 || format >= migrations.length) return;
   const { contentsOf, takeSnapshot } = await import('@/journal/backup');
   await takeSnapshot(world, await contentsOf(driver), 'update');
 }
@@ -48,8 +46,7 @@ async function snapshotBeforeUpdate(world: World, driver: SqlDriver): Promise<vo
 async function connect(world: World, onElsewhere: () => void): Promise<SqlDriver> {
   const driver = await openSqlite(() => databaseName(world), onElsewhere);
   try {
-    await snapshotBeforeUpdate(world, driver);
-    await migrate(driver);
+    await migrate(driver, migrations, () => snapshotBeforeUpdate(world, driver));
     void scheduleBackgroundWork();
     return driver;
   } catch (error) {
@@ -58,15 +55,26 @@ async function connect(world: World, onElsewhere: () => void): Promise<SqlDriver
   }
 }
 
-let shared: Journal | null = null;
+interface Connection {
+  world: World;
+  driver: Promise<SqlDriver>;
+  /** Resolves only if another tab holds the journal. */
+  elsewhere: Promise<void>;
+  journal?: Journal;
+}
 
 /** The screens and the background task share it, so that their writes stand in one queue. */
-function deviceJournal(onElsewhere: () => void): Journal {
+let shared: Connection | null = null;
+
+/** Call it first of all: SQLite then starts on its own thread while the screens' code is loaded. */
+export function beginOpening(): Connection {
   if (shared) return shared;
   const world = deviceWorld();
-  const opening = connect(world, onElsewhere);
-  opening.catch(() => (shared = null));
-  return (shared = createJournal(databaseBehind(opening), world));
+  let onElsewhere = (): void => undefined;
+  const elsewhere = new Promise<void>((resolve) => (onElsewhere = resolve));
+  const driver = connect(world, onElsewhere);
+  driver.catch(() => (shared = null));
+  return (shared = { world, driver, elsewhere });
 }
 
 export interface OpeningNews {
@@ -78,7 +86,12 @@ export interface OpeningNews {
 
 /** The device's journal, caught up with the clock. If it cannot be opened it is left as it is. */
 export async function openJournal(news: OpeningNews = {}): Promise<Journal> {
-  const journal = deviceJournal(() => news.elsewhere?.());
+  const connection = beginOpening();
+  void connection.elsewhere.then(news.elsewhere);
+  const journal = (connection.journal ??= createJournal(
+    databaseBehind(connection.driver),
+    connection.world,
+  ));
   const caughtUp = upkeep(journal);
   news.begun?.(journal);
   await caughtUp.catch((error: unknown) => {
@@ -95,7 +108,7 @@ export async function recoverJournal(
   watcher: Watcher,
 ): Promise<void> {
   const { restoreAnew } = await import('@/journal/backup');
-  await shared?.database.alone((driver) => driver.close()).catch(() => undefined);
+  await shared?.journal?.database.alone((driver) => driver.close()).catch(() => undefined);
   shared = null;
   const name = `journal-${world.clock.now()}.db`;
   const driver = await openSqlite(async () => name);

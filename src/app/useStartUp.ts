@@ -1,4 +1,5 @@
 import { startTransition, useLayoutEffect, useState } from 'react';
+import type { Language } from '@/domain/settings/settings';
 import { loadDictionary, type Dictionary } from '@/i18n/dictionary';
 import type { Journal } from '@/journal/journal';
 import { getSettings } from '@/journal/settings/settings';
@@ -17,33 +18,39 @@ export type StartUp = { dictionary: Dictionary } & (
   | { stage: 'ready'; journal: Journal; finishing: boolean }
 );
 
+async function whereLeftOff(
+  journal: Journal,
+): Promise<{ language: Language | null; finishing: boolean }> {
+  const [{ language }, timer] = await Promise.all([getSettings(journal), getTimer(journal)]);
+  return { language, finishing: Boolean(timer?.finishedAt) };
+}
+
 async function start(open: OpenJournal, report: (state: StartUp) => void): Promise<void> {
   // The system's font will do if ours cannot be loaded.
   const fonts = loadFonts().catch(() => undefined);
   const deviceDictionary = loadDictionary(deviceLanguage());
+  let asked: ReturnType<typeof whereLeftOff> | undefined;
   const news: OpeningNews = {
     elsewhere: () =>
       void deviceDictionary.then((dictionary) => report({ stage: 'elsewhere', dictionary })),
-    // A transition is drawn in slices, between which the opening takes its next steps.
-    begun: (journal) =>
+    begun(journal) {
+      // Ahead of the screens' own reads, so that they are shown as soon as they have their answers.
+      (asked = whereLeftOff(journal)).catch(() => undefined);
+      // A transition is drawn in slices, between which the opening takes its next steps.
       void deviceDictionary.then((dictionary) =>
         startTransition(() => report({ stage: 'opening', journal, dictionary })),
-      ),
+      );
+    },
   };
   try {
     const journal = await open(news);
-    const [{ language }, timer] = await Promise.all([getSettings(journal), getTimer(journal)]);
+    const { language, finishing } = await (asked ?? whereLeftOff(journal));
     const [dictionary] = await Promise.all([
       language ? loadDictionary(language) : deviceDictionary,
       deviceDictionary,
       fonts,
     ]);
-    report({
-      stage: 'ready',
-      journal,
-      dictionary,
-      finishing: Boolean(timer?.finishedAt),
-    });
+    report({ stage: 'ready', journal, dictionary, finishing });
   } catch (error) {
     report({ stage: 'failed', error, dictionary: await deviceDictionary });
   }

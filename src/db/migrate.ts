@@ -38,9 +38,14 @@ export async function reshape(
 }
 
 /** Brings a journal up to date. One from a newer app is refused before anything is written. */
-export async function migrate(driver: SqlDriver, scripts = migrations): Promise<void> {
+export async function migrate(
+  driver: SqlDriver,
+  scripts = migrations,
+  beforeUpdate?: () => Promise<void>,
+): Promise<void> {
   const version = await formatVersion(driver);
   if (version > scripts.length) throw new NewerJournalError(version);
+  if (version > 0 && version < scripts.length) await beforeUpdate?.();
   for (const [index, script] of scripts.entries()) {
     if (index >= version) await reshape(driver, index + 1, () => driver.exec(script));
   }

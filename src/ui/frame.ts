@@ -1,4 +1,4 @@
-import { Platform, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { colours, sizes } from './tokens';
 
 export interface FrameInks {
@@ -30,7 +30,7 @@ export function frame({ fill, edge, light = fill, shade = fill }: FrameInks): Vi
   return { backgroundColor: fill, margin: FRAME, boxShadow: [...inside, ...outside].join(', ') };
 }
 
-export const frames = {
+export const frames = StyleSheet.create({
   panel: frame({ fill: colours.panel, edge: colours.line }),
   timber: frame({ fill: colours.timberDark, edge: colours.timberLight, shade: colours.outline }),
   lit: frame({ fill: colours.panel, edge: colours.amber }),
@@ -50,6 +50,6 @@ export const frames = {
   well: frame({ fill: colours.sunken, edge: colours.lineStrong }),
   wellFocused: frame({ fill: colours.sunken, edge: colours.amber }),
   wellWrong: frame({ fill: colours.sunken, edge: colours.danger }),
-};
+});
 
 export type FrameName = keyof typeof frames;

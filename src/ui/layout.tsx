@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { frames, type FrameName } from './frame';
+import { styleFor } from './styleFor';
 import { sizes, space, type Space } from './tokens';
 
 export interface BoxProps extends ViewProps {
@@ -11,10 +12,17 @@ export interface BoxProps extends ViewProps {
   fill?: boolean;
 }
 
+const box = styleFor(
+  (gap: Space | 'none', alignItems: BoxProps['align'], justifyContent: BoxProps['justify']) => ({
+    gap: gap === 'none' ? 0 : space[gap],
+    alignItems,
+    justifyContent,
+  }),
+);
+
 /** One under another. */
 export function Stack({ gap = 's', align, justify, fill, style, ...props }: BoxProps): ReactNode {
-  const box = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
-  return <View {...props} style={[box, fill && styles.fill, style]} />;
+  return <View {...props} style={[box(gap, align, justify), fill && styles.fill, style]} />;
 }
 
 /** Side by side. */

@@ -7,6 +7,9 @@ import { useJournal } from './useJournal';
 
 const PAGE_SIZE = 30;
 
+/** The answers to such queries are given to the screens together. */
+const meta = { readsJournal: true };
+
 type Query<Args extends unknown[], T> = (journal: Journal, ...args: Args) => PromiseLike<T>;
 
 const ids = new Map<unknown, number>();
@@ -28,6 +31,7 @@ export function useRead<Args extends unknown[], T>(
   const journal = useJournal();
   return useQuery<T>({
     queryKey: queryKey(query, args),
+    meta,
     queryFn: async () => query(journal, ...args),
     placeholderData: keepPreviousData,
     enabled: use(ScreenFocus).isShown,
@@ -43,6 +47,7 @@ export function useReadOnce<Args extends unknown[], T>(
   const mount = useId();
   return useQuery<T>({
     queryKey: [mount, ...queryKey(query, args)],
+    meta,
     queryFn: async () => query(journal, ...args),
     staleTime: 'static',
     gcTime: 0,
@@ -54,6 +59,7 @@ export function usePages<Filter, T>(query: Query<[Filter, Page], T[]>, filter: F
   const journal = useJournal();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: queryKey(query, ['pages', filter]),
+    meta,
     queryFn: async ({ pageParam }) =>
       query(journal, filter, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,

@@ -4,9 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { outlookOf } from '@/domain/weather/sky';
 import { useT } from '@/i18n/useT';
 import { seatByFire, type FireSeat } from '@/journal/creatures/fireSeats';
-import { listResidents } from '@/journal/creatures/residents';
-import { goldBalance } from '@/journal/gold/ledger';
-import { cosmeticsOnShow } from '@/journal/shop/shopQueries';
+import { tavernNow, type TavernNow } from '@/journal/creatures/tavernNow';
 import { Stack } from '@/ui/layout';
 import { Loading } from '@/ui/states';
 import { Text } from '@/ui/Text';
@@ -27,14 +25,16 @@ import { newcomers } from './whereabouts';
 /** The points that the signs take at the top and at the bottom. */
 const SIGN_BAND = 60;
 
+const BARE: TavernNow = { residents: [], gold: 0, onShow: {} };
+
 export function TavernScreen(): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
   const { top } = useSafeAreaInsets();
-  const residents = useRead(listResidents);
-  const gold = useRead(goldBalance);
-  const onShow = useRead(cosmeticsOnShow);
+  const read = useRead(tavernNow);
+  // The bare room is built, unseen, while the journal is being read.
+  const { residents, gold, onShow } = read ?? BARE;
   const { town, weather, summary } = useWeather();
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const [seat, setSeat] = useState<FireSeat | null>(null);
@@ -43,7 +43,7 @@ export function TavernScreen(): ReactNode {
 
   const title = t.shell.tabs.tavern;
   usePageTitle(title);
-  const atDoor = newcomers(residents ?? [])[0]?.speciesId;
+  const atDoor = newcomers(residents)[0]?.speciesId;
   useEffect(() => {
     if (atDoor) floor.current?.scrollTo({ y: 0, animated: false });
   }, [atDoor]);
@@ -56,11 +56,12 @@ export function TavernScreen(): ReactNode {
       // On the web a covered screen measures zero, which must not throw the drawing away.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
-      {size && residents && onShow && gold !== undefined ? (
-        <>
+      {!read && <Loading />}
+      {size && (
+        <View aria-hidden={!read} style={[StyleSheet.absoluteFill, !read && styles.unseen]}>
           <ScrollView
             ref={floor}
-            testID="tavern-scene"
+            testID={read && 'tavern-scene'}
             bounces={false}
             overScrollMode="never"
             showsVerticalScrollIndicator={false}
@@ -98,11 +99,9 @@ export function TavernScreen(): ReactNode {
             <Greeting residents={residents} gold={gold} />
             <Signposts />
           </Stack>
-        </>
-      ) : (
-        <Loading />
+        </View>
       )}
-      {seat && residents && (
+      {seat && (
         <ResidentPicker
           title={t.tavern.fire.whoSits}
           text={t.tavern.fire.why}
@@ -118,6 +117,7 @@ export function TavernScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.ground },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   title: { position: 'absolute', left: space.l },
   purse: { position: 'absolute', right: space.s },
   foot: {

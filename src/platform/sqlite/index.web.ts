@@ -52,11 +52,12 @@ async function openWhenFree(name: string, retries: number): Promise<SQLiteDataba
 export const openSqlite: OpenSqlite = async (name, onElsewhere) => {
   if (!window.isSecureContext)
     throw new Error('Browsers keep files only for https and localhost addresses');
-  // The first use of the library starts its worker, which then loads while the name is looked up.
-  await (tabLock ??= becomeTheOnlyTab(onElsewhere).then(() => configureWeb({})));
+  // The first use of the library starts its worker, which opens no file until it is asked to.
+  configureWeb({});
+  tabLock ??= becomeTheOnlyTab(onElsewhere);
+  const [named] = await Promise.all([tabLock.then(name), completePool()]);
   // Without this the browser may clear the journal when the disk runs low.
   void navigator.storage.persist();
-  const [named] = await Promise.all([name(), completePool()]);
   const driver = expoDriver(await openWhenFree(named, RETRIES));
   await driver.exec(TUNING);
   return driver;
