@@ -22,6 +22,7 @@ export function UndoQuestion({
   const run = useCommand();
   const toast = useToast();
   const undo = async (): Promise<void> => {
+    toast({ text: words.undoing });
     const kept = await run(undoImport, importId);
     if (!kept) return;
     toast({ text: words.undone(kept.value) });

@@ -143,6 +143,7 @@ export const imports = {
   undoOf: (name: string) => `Undo import: ${name}`,
   undoQuestion: (name: string) =>
     `The sessions from ${name} will be removed, except those you have edited, and so will its games and players that nothing else uses. Trophies stay.`,
+  undoing: 'Undoing the import…',
   undone: (kept: number) =>
     kept > 0
       ? `Import undone. Kept, because you edited them: ${counted(kept, 'session')}.`

@@ -134,6 +134,7 @@ export const imports: Dictionary['imports'] = {
   undoOf: (name) => `Откатить импорт: ${name}`,
   undoQuestion: (name) =>
     `Сессии из ${name} будут удалены, кроме изменённых вами, а с ними игры и игроки, которые больше нигде не нужны. Трофеи останутся.`,
+  undoing: 'Откатываем импорт…',
   undone: (kept) =>
     kept > 0
       ? `Импорт отменён. Изменённых сессий осталось: ${format.number(kept)}.`
