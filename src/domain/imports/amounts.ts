@@ -22,7 +22,7 @@ const GROUPED: Record<DecimalMark, RegExp> = {
 
 /** `1.5`, `1,5`, `1 200` or `−4`. The mark decides only what `1,200` and `1.200` are. */
 export function readNumber(text: string, mark: DecimalMark = '.'): number | null {
-  if (text.length > LONGEST_AMOUNT) return null;
+  if (text === '' || text.length > LONGEST_AMOUNT) return null;
   const plain = text
     .normalize('NFKC')
     .replace(/\s/g, '')

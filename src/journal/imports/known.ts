@@ -64,6 +64,8 @@ export class Links {
 export class Shelf<T extends { id: string }> {
   readonly byId = new Map<string, T>();
   private readonly byKey = new Map<string, T[]>();
+  /** Keys are made only when one is asked for, which a first import never does for its sessions. */
+  private readonly unsorted: T[] = [];
 
   constructor(
     records: readonly T[],
@@ -74,11 +76,14 @@ export class Shelf<T extends { id: string }> {
 
   put(record: T): void {
     this.byId.set(record.id, record);
-    const key = this.keyOf(record);
-    if (!this.byKey.get(key)?.push(record)) this.byKey.set(key, [record]);
+    this.unsorted.push(record);
   }
 
   under(key: string): readonly T[] {
+    for (const record of this.unsorted.splice(0)) {
+      const its = this.keyOf(record);
+      if (!this.byKey.get(its)?.push(record)) this.byKey.set(its, [record]);
+    }
     return this.byKey.get(key) ?? [];
   }
 }

@@ -62,7 +62,7 @@ function findHeadings(text: string): { delimiter: string; at: number | null } {
 /** Also takes off the apostrophe with which an export keeps text from running as a formula. */
 function cellOf(raw: string): string {
   const cell = raw.trim();
-  return /^([-–—]+|n\/a)$/i.test(cell) ? '' : cell.replace(/^'(?='*[=+\-@])/, '');
+  return /^([-–—]*|n\/a)$/i.test(cell) ? '' : cell.replace(/^'(?='*[=+\-@])/, '');
 }
 
 export function columnOf({ rows }: Grid, column: number): string[] {
@@ -95,7 +95,8 @@ export function readGrid(text: string): Grid {
   for (let index = (at ?? -1) + 1; index < data.length; index++) {
     const cells = data[index]!.map(cellOf);
     // A table copied from a chat ends in a code fence.
-    if (filled(cells) === 0 || cells.join() === repeated || /^```,*$/.test(cells.join())) continue;
+    if (cells.every((cell) => cell === '' || cell === '```')) continue;
+    if (cells[0] === headings[0] && cells.join() === repeated) continue;
     // An unquoted delimiter has pushed the cells out of their columns.
     if (filled(cells.slice(headings.length)) > 0) {
       grid.flaws.push({ row: index + 1, flaw: 'extraCells', text: cells.join(delimiter) });
