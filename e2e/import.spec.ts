@@ -34,9 +34,9 @@ test('import, see the statistics, export and undo', async ({ page }) => {
   await expect(page.getByText('No. 3: skipped, its date cannot be read.')).toBeVisible();
   await press(page, 'Import');
   await press(page, 'See statistics');
-  await page.getByRole('radio', { name: 'All time' }).click();
   // One play of ten minutes is left out of statistics.
   await expect(page.getByTestId('total-time')).toHaveText('5 h');
+  await expect(page.getByText('2 sessions with no length add no time')).toBeVisible();
 
   await page.goto('/import');
   expect(String(await downloadFrom(page, /^Sessions as CSV/))).toContain('Ёлки и зёрна');

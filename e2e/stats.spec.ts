@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 import { expect, setClock, test } from './support';
-import { downloadFrom, press, visit } from './support/controls';
+import { button, chooseFile, downloadFrom, press, visit } from './support/controls';
 
 const minutesIn = (text: string) =>
   Number(text.replace(/,/g, '').match(/(\d+) h/)?.[1] ?? 0) * 60 +
@@ -41,4 +41,31 @@ test('periods nest, a calendar day opens its sessions, and a card is a picture 1
   expect(card.width).toBe(1080);
   // A blank picture would have a colour or two.
   expect(new Set(new Uint32Array(Uint8Array.from(card.data).buffer)).size).toBeGreaterThan(20);
+});
+
+test('an old history with no lengths opens on all time, and is never shown as 0 min', async ({
+  page,
+}) => {
+  const period = (name: string) => page.getByRole('radio', { name, exact: true });
+  await setClock(page, '2026-05-25T12:00:00Z');
+  await page.goto('/stats');
+  await expect(period('Week')).toBeChecked();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await press(page, /^Import and export/);
+  await chooseFile(page, 'Choose a file', 'plays.csv', 'Date,Game\n2025-01-14,Go\n2025-03-02,Go');
+  await press(page, 'Import');
+  await press(page, 'See statistics');
+  await expect(period('All time')).toBeChecked();
+  await expect(button(page, '2 Sessions')).toBeVisible();
+  await expect(page.getByTestId('total-time')).toBeHidden();
+
+  await period('Year').click();
+  await expect(page.getByText('A quiet time')).toBeVisible();
+  await expect(page.getByText('the period before')).toBeHidden();
+  await press(page, 'See everything');
+  await expect(period('All time')).toBeChecked();
+  await press(page, 'Year in games');
+  await expect(page.getByTestId('year-page')).toHaveText(
+    'Your year at play2Sessions1Games2Play days',
+  );
 });

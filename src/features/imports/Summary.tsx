@@ -31,7 +31,11 @@ export function Summary({
           <Text variant="small" colour="muted">
             {words.rewards}
           </Text>
-          <Button look="primary" label={words.seeStats} onPress={() => go.to('stats')} />
+          <Button
+            look="primary"
+            label={words.seeStats}
+            onPress={() => go.to('stats', { period: 'all' })}
+          />
         </>
       )}
       {summary.sessions === 0 && importId && (

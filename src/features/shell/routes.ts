@@ -25,7 +25,7 @@ export type Routes = {
   turnTimer: undefined;
   scoreSheet: undefined;
   phoneGames: undefined;
-  stats: undefined;
+  stats: { period?: 'all' } | undefined;
   year: { year?: string } | undefined;
   share: { card?: string; subject?: string } | undefined;
   more: undefined;

@@ -37,7 +37,7 @@ export function useGo(): Go {
       to(name, ...[params]) {
         navigation?.dispatch(
           isTab(name)
-            ? CommonActions.navigate(stackOf(name), { screen: name, pop: true })
+            ? CommonActions.navigate(stackOf(name), { screen: name, params, pop: true })
             : CommonActions.navigate(name, given(params)),
         );
       },

@@ -93,17 +93,21 @@ export function Tastes({ scope, by, open }: StatsView): ReactNode {
         }))}
       />
       <Section title={t.stats.depth}>
-        <Figures>
-          <Figure label={t.stats.games} value={t.format.number(stats.plays.length)} />
-          <Figure label={t.stats.hIndex} value={String(index)} />
-          {[5, 10, 25].map((times) => (
-            <Figure
-              key={times}
-              label={t.stats.playedTimes(times)}
-              value={t.format.number(stats.plays.filter((count) => count >= times).length)}
-            />
-          ))}
-        </Figures>
+        <Stack gap="xs">
+          <Figures>
+            <Figure label={t.stats.games} value={t.format.number(stats.plays.length)} />
+            <Figure label={t.stats.hIndex} value={String(index)} />
+          </Figures>
+          <Figures>
+            {[5, 10, 25].map((times) => (
+              <Figure
+                key={times}
+                label={t.stats.playedTimes(times)}
+                value={t.format.number(stats.plays.filter((count) => count >= times).length)}
+              />
+            ))}
+          </Figures>
+        </Stack>
         <Text
           variant="small"
           colour="muted"

@@ -1,7 +1,6 @@
 import { memo, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { gameKinds, type GameKind } from '@/domain/games/game';
-import { sumOf, type DayTally } from '@/domain/stats/timeline';
-import { MINUTE } from '@/domain/time/clock';
 import { dayParts } from '@/domain/time/days';
 import { periodRange, periods, type Period } from '@/domain/time/periods';
 import { useT } from '@/i18n/useT';
@@ -9,17 +8,15 @@ import type { Reader } from '@/journal/journal';
 import { sessionTotals } from '@/journal/sessions/listSessions';
 import type { Ranking } from '@/journal/stats/gameStats';
 import type { StatsScope } from '@/journal/stats/scope';
-import { playDays } from '@/journal/stats/timeStats';
+import { lastPlayDay, playDays, type PlayDay } from '@/journal/stats/timeStats';
 import { firstPlayDay } from '@/journal/stats/yearStats';
 import { Button, IconButton } from '@/ui/Button';
 import { Chips, Choice, optionsOf } from '@/ui/Chip';
-import { Figure, Figures } from '@/ui/Figure';
 import { OptionFilter } from '@/ui/FilterChip';
 import { Inline, Stack } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { EmptyState } from '@/ui/states';
-import { Text } from '@/ui/Text';
-import { space } from '@/ui/tokens';
+import type { ScreenProps } from '../shell/routes';
 import { Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
 import { useToday } from '../shell/useJournal';
@@ -29,7 +26,10 @@ import { Pager } from './Pager';
 import { ProfileStar } from './ProfileStar';
 import { Company, Outcomes, Tastes, TopGames } from './Rankings';
 import { Calendar, HoursOfDay, Timeline, Weekdays } from './TimeCharts';
+import { Totals } from './Totals';
 import { describeRange, type StatsView } from './view';
+
+const ALL_TIME = { period: 'all', back: 0 } as const;
 
 /** A recycled list draws and reads only the parts that are near the screen. */
 const parts = [
@@ -42,7 +42,7 @@ const parts = [
   Weekdays,
   HoursOfDay,
   ProfileStar,
-].map((part) => memo<StatsView & { days: DayTally[] }>(part));
+].map((part) => memo<StatsView & { days: PlayDay[] }>(part));
 
 /** The days come with what they were read for, so that a new period is never drawn with the old one's days. */
 async function overview(
@@ -50,49 +50,13 @@ async function overview(
   period: Period,
   scope: StatsScope,
   earlier: StatsScope,
-): Promise<{ period: Period; scope: StatsScope; days: DayTally[]; earlierMs: number | null }> {
+): Promise<{ period: Period; scope: StatsScope; days: PlayDay[]; earlierMs: number }> {
   const days = await playDays(reader, scope);
   const before = period === 'all' ? null : await sessionTotals(reader, earlier);
-  return { period, scope, days, earlierMs: before?.sessions ? before.activeMs : null };
+  return { period, scope, days, earlierMs: before?.activeMs ?? 0 };
 }
 
-function Totals({
-  days,
-  earlierMs,
-  open,
-}: {
-  days: DayTally[];
-  earlierMs: number | null;
-  open: () => void;
-}): ReactNode {
-  const t = useT();
-  const { sessions, activeMs } = sumOf(days);
-  const gain = activeMs - (earlierMs ?? 0);
-  return (
-    <Stack gap="xs">
-      <Figure
-        label={t.stats.played}
-        value={t.format.duration(activeMs)}
-        colour="amber"
-        testID="total-time"
-        onPress={open}
-      />
-      <Figures>
-        <Figure label={t.stats.sessions} value={t.format.number(sessions)} onPress={open} />
-        <Figure label={t.stats.playDays} value={t.format.number(days.length)} />
-      </Figures>
-      {earlierMs !== null && (
-        <Text variant="small" colour="muted" align="center">
-          {Math.abs(gain) < MINUTE
-            ? t.stats.same
-            : t.stats.compared(t.format.duration(Math.abs(gain)), gain > 0)}
-        </Text>
-      )}
-    </Stack>
-  );
-}
-
-export function StatsScreen(): ReactNode {
+export function StatsScreen({ route: { params } }: ScreenProps<'stats'>): ReactNode {
   const t = useT();
   const go = useGo();
   const today = useToday();
@@ -100,6 +64,12 @@ export function StatsScreen(): ReactNode {
     period: 'week',
     back: 0,
   });
+  // The tab stays mounted, so a period can be asked for at any time.
+  const [answered, setAnswered] = useState<typeof params>();
+  if (params !== answered) {
+    setAnswered(params);
+    if (params?.period === 'all') setShown(ALL_TIME);
+  }
   const [kind, setKind] = useState<GameKind>();
   const [ranking, setRanking] = useState<Ranking>();
   const scope = useMemo(
@@ -108,6 +78,7 @@ export function StatsScreen(): ReactNode {
   );
   const read = useRead(overview, period, scope, { ...periodRange(period, today, back + 1), kind });
   const firstDay = useRead(firstPlayDay);
+  const lastDay = useRead(lastPlayDay) ?? today;
 
   // The library loads while the days are being read.
   useEffect(() => void EChart.preload().catch(() => undefined), []);
@@ -122,7 +93,7 @@ export function StatsScreen(): ReactNode {
   );
   // Imported plays often have no length, and charts of zeros would say nothing.
   const by = ranking ?? (read?.days.every(({ activeMs }) => activeMs === 0) ? 'plays' : 'hours');
-  const year = String(dayParts(period === 'all' ? today : scope.to).year);
+  const year = String(dayParts(lastDay < scope.to ? lastDay : scope.to).year);
 
   const header = (
     <Stack>
@@ -152,13 +123,15 @@ export function StatsScreen(): ReactNode {
             onChange={setKind}
           />
         </Chips>
-        <Choice
-          bare
-          label={t.stats.rankBy}
-          options={optionsOf<Ranking>(['hours', 'plays'], t.stats.rankings)}
-          value={by}
-          onChange={setRanking}
-        />
+        {read?.days.length !== 0 && (
+          <Choice
+            bare
+            label={t.stats.rankBy}
+            options={optionsOf<Ranking>(['hours', 'plays'], t.stats.rankings)}
+            value={by}
+            onChange={setRanking}
+          />
+        )}
       </Inline>
     </Stack>
   );
@@ -186,9 +159,17 @@ export function StatsScreen(): ReactNode {
         ItemSeparatorComponent={null}
         overrideProps={{ initialDrawBatchSize: 2 }}
         header={header}
-        empty={<EmptyState emblem="tea" {...t.stats.empty} />}
+        empty={
+          <EmptyState emblem="tea" {...t.stats.empty}>
+            {firstDay && period !== 'all' && (
+              <Button label={t.stats.seeAllTime} onPress={() => setShown(ALL_TIME)} />
+            )}
+          </EmptyState>
+        }
         row={(Part) => (
-          <Stack gap="l" style={{ paddingTop: space.l }}>
+          <Stack gap="l">
+            {/* The gap after it comes only when the part has something to show. */}
+            <View style={{ height: 1 }} />
             {read && <Part {...read} by={by} open={open} />}
           </Stack>
         )}

@@ -8,7 +8,8 @@ import {
   type Step,
 } from '@/domain/stats/timeline';
 import { HOUR } from '@/domain/time/clock';
-import { addDays, calendarWeek, dayParts, daysBetween, type DayRange } from '@/domain/time/days';
+import { calendarWeek, dayParts, daysBetween, type DayRange } from '@/domain/time/days';
+import { periodRange } from '@/domain/time/periods';
 import type { Dictionary } from '@/i18n/dictionary';
 import { useT } from '@/i18n/useT';
 import { hoursOfDay } from '@/journal/stats/timeStats';
@@ -63,11 +64,11 @@ export function Timeline({ period, scope, by, open, days }: Props): ReactNode {
   return <Chart title={t.stats.timeline} option={option} lines={lines} pickable />;
 }
 
-/** All time shows the last year of play. */
+/** All time shows the last twelve months of play. */
 export function Calendar({ period, scope, by, open, days }: Props): ReactNode {
   const t = useT();
   const to = period === 'all' ? (days.at(-1)?.day ?? scope.to) : scope.to;
-  const from = period === 'all' ? addDays(to, -364) : scope.from;
+  const from = period === 'all' ? periodRange('month', to, 11).from : scope.from;
   const shown = useMemo(() => days.filter(({ day }) => day >= from), [days, from]);
   const option = useMemo(
     () =>

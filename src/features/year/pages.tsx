@@ -70,14 +70,22 @@ export function yearPages(review: YearReview, t: Dictionary, go: Go): YearPage[]
       words.totals,
       'tavern',
       <Stack gap="xs">
-        <Figure label={t.stats.played} value={t.format.duration(review.activeMs)} colour="amber" />
+        {review.activeMs > 0 && (
+          <Figure
+            label={t.stats.played}
+            value={t.format.duration(review.activeMs)}
+            colour="amber"
+          />
+        )}
         <Figures>
           <Figure label={t.stats.sessions} value={t.format.number(review.sessions)} />
           <Figure label={t.stats.games} value={t.format.number(games.plays.length)} />
         </Figures>
         <Figures>
           <Figure label={t.stats.playDays} value={t.format.number(review.playDays)} />
-          <Figure label={t.stats.outcomes.win} value={t.format.number(review.wins)} />
+          {review.wins > 0 && (
+            <Figure label={t.stats.outcomes.win} value={t.format.number(review.wins)} />
+          )}
         </Figures>
       </Stack>,
     ),

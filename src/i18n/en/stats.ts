@@ -11,6 +11,9 @@ export const stats = {
   compared: (difference: string, more: boolean) =>
     `${difference} ${more ? 'more' : 'less'} than the period before`,
   same: 'The same as the period before',
+  untimed: (count: number) =>
+    `${counted(count, 'session')} with no length ${count === 1 ? 'adds' : 'add'} no time`,
+  seeAllTime: 'See everything',
   empty: {
     title: 'A quiet time',
     text: 'Nothing was played in this period. Page back, or start a session.',

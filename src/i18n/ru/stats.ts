@@ -12,6 +12,8 @@ export const stats: Dictionary['stats'] = {
   compared: (difference, more) =>
     `На ${difference} ${more ? 'больше' : 'меньше'}, чем в прошлый период`,
   same: 'Столько же, сколько в прошлый период',
+  untimed: (count) => `У ${counted(count, 'сессии', 'сессий', 'сессий')} длительность не указана`,
+  seeAllTime: 'Показать всё',
   empty: {
     title: 'Тихое время',
     text: 'В этот период игр не было. Полистайте назад или начните сессию.',
@@ -34,7 +36,7 @@ export const stats: Dictionary['stats'] = {
   hIndex: 'Индекс Хирша',
   hIndexHint: (index) =>
     `${counted(index, 'игра', 'игры', 'игр')}, где у каждой не меньше ${counted(index, 'сессии', 'сессий', 'сессий')}.`,
-  playedTimes: (times) => `От ${times} сессий`,
+  playedTimes: (times) => `${times}+ сессий`,
   profile: 'Портрет игрока',
   asText: (chart) => `${chart} списком`,
   axes: {

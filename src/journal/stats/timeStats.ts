@@ -1,19 +1,35 @@
-import { sql } from 'drizzle-orm';
+import { max, sql } from 'drizzle-orm';
+import { sessions } from '@/db/schema';
 import type { DayTally } from '@/domain/stats/timeline';
 import { DAY, HOUR, MINUTE } from '@/domain/time/clock';
+import type { Day } from '@/domain/time/days';
 import type { Reader } from '../journal';
 import { counted, type StatsScope } from './scope';
 
+export interface PlayDay extends DayTally {
+  /** How many of its sessions have no length. */
+  untimed: number;
+}
+
+export async function lastPlayDay({ db }: Reader): Promise<Day | null> {
+  const [last] = await db.select({ day: max(sessions.day) }).from(sessions);
+  return last?.day ?? null;
+}
+
 /** Each day with play, in order. Ten years of them cross from SQLite quicker as one value than as rows. */
-export async function playDays({ db }: Reader, scope: StatsScope): Promise<DayTally[]> {
+export async function playDays({ db }: Reader, scope: StatsScope): Promise<PlayDay[]> {
   const [days] = await db.get<[string]>(sql`
-    select json_group_array(json_array(day, n, ms)) from (
-      select day, count(*) n, coalesce(sum(active_ms), 0) ms from sessions where ${counted(scope)} group by day order by day)`);
-  return (JSON.parse(days) as [string, number, number][]).map(([day, sessions, activeMs]) => ({
-    day,
-    sessions,
-    activeMs,
-  }));
+    select json_group_array(json_array(day, n, ms, n - timed)) from (
+      select day, count(*) n, coalesce(sum(active_ms), 0) ms, count(active_ms) timed
+      from sessions where ${counted(scope)} group by day order by day)`);
+  return (JSON.parse(days) as [string, number, number, number][]).map(
+    ([day, count, activeMs, untimed]) => ({
+      day,
+      sessions: count,
+      activeMs,
+      untimed,
+    }),
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { EChartsCoreOption } from 'echarts/core';
-import { daysBetween, type Day, type DayRange } from '@/domain/time/days';
+import { addDays, daysBetween, type Day, type DayRange } from '@/domain/time/days';
 import type { Dictionary } from '@/i18n/dictionary';
 import type { Ranking } from '@/journal/stats/gameStats';
 import { colours } from '@/ui/tokens';
@@ -69,6 +69,15 @@ export function calendarOption(
   const heat = (value: number): string | undefined =>
     heats[Math.max(0, Math.ceil((heats.length * value) / (top || 1)) - 1)];
   const edge = { borderColor: colours.ground, borderWidth: 3 };
+  const cell = (day: Day, value: number, color: string | undefined, label: object): object => ({
+    value: [day, value],
+    itemStyle: { ...edge, color },
+    label: { ...label, show: wall, formatter: String(Number(day.slice(8))) },
+  });
+  const quietDays = Array.from(
+    { length: wall ? daysBetween(range.from, range.to) + 1 : 0 },
+    (_, at) => addDays(range.from, at),
+  ).filter((quiet) => !days.some(({ day }) => day === quiet));
   return {
     ...still,
     // ECharts asks for a scale even though each day has its own colour.
@@ -87,6 +96,8 @@ export function calendarOption(
       monthLabel: {
         ...text,
         show: !wall,
+        formatter:
+          range.from.slice(0, 4) === range.to.slice(0, 4) ? '{nameMap}' : '{nameMap} {yyyy}',
         nameMap: Array.from({ length: 12 }, (_, at) => t.format.month(at + 1).slice(0, 3)),
       },
       dayLabel: {
@@ -101,16 +112,16 @@ export function calendarOption(
         type: 'heatmap',
         coordinateSystem: 'calendar',
         emphasis: { disabled: true },
-        data: days.map(({ day, value }) => ({
-          value: [day, value],
-          itemStyle: { ...edge, color: heat(value) },
-          label: {
-            show: wall,
-            formatter: String(Number(day.slice(8))),
-            fontWeight: 'bold',
-            color: heat(value) === heats[0] ? colours.text : colours.outline,
-          },
-        })),
+        // A tap is told by its place here, so the days with play come first.
+        data: [
+          ...days.map(({ day, value }) =>
+            cell(day, value, heat(value), {
+              fontWeight: 'bold',
+              color: heat(value) === heats[0] ? colours.text : colours.outline,
+            }),
+          ),
+          ...quietDays.map((day) => cell(day, 0, colours.panel, { color: colours.hint })),
+        ],
       },
     ],
   };
@@ -125,7 +136,7 @@ export function starOption(points: readonly Point[]): EChartsCoreOption {
       clockwise: true,
       radius: '62%',
       splitNumber: 4,
-      axisNameGap: 6,
+      axisNameGap: 9,
       axisName: { ...text, color: colours.text },
       axisLine: line,
       splitLine: line,
