@@ -6,10 +6,12 @@ import type { Player } from '@/journal/players/playerQueries';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { SearchField } from '@/ui/Field';
+import { Stack } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
 import { useCommand } from '../shell/useCommand';
 import { useOnce } from '../shell/useOnce';
 import { usePlayers } from './usePlayers';
@@ -55,6 +57,23 @@ export function PlayerPicker({
   const submit = (): unknown =>
     namesake ? offers(namesake) && pick(namesake.id) : canAdd && add();
 
+  // Under the matches, so that a known player is met before the button that would double them.
+  const adding = (
+    <Stack style={{ paddingVertical: space.xs }}>
+      {namesake && (
+        <Text variant="small" colour="amber">
+          {t.players.sameName(namesake.name)}
+        </Text>
+      )}
+      <Button
+        icon="plus"
+        look={namesake ? 'plain' : 'primary'}
+        label={t.players.addNamed(search.trim())}
+        onPress={add}
+      />
+    </Stack>
+  );
+
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchField
@@ -65,19 +84,6 @@ export function PlayerPicker({
         autoCapitalize="words"
         autoFocus={found?.length === 0}
       />
-      {canAdd && namesake && (
-        <Text variant="small" colour="amber">
-          {t.players.sameName(namesake.name)}
-        </Text>
-      )}
-      {canAdd && (
-        <Button
-          icon="plus"
-          look={namesake ? 'plain' : 'primary'}
-          label={t.players.addNamed(search.trim())}
-          onPress={add}
-        />
-      )}
       <List
         flush
         pages={{ items: found }}
@@ -87,6 +93,7 @@ export function PlayerPicker({
             <Text colour="muted">{adds ? t.players.typeToAdd : t.common.nothingFound}</Text>
           )
         }
+        ListFooterComponent={canAdd ? adding : null}
         row={(player) => (
           <Row
             title={player.name}

@@ -75,7 +75,6 @@ export function SaveSheet({
           onClose={() => setAsking(null)}
         >
           <Choice
-            scroll
             label={words.length}
             options={[...new Set([asking.keptMs, ...LENGTHS_MS])].map((value) => ({
               value,
