@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { SessionDraft } from '@/domain/sessions/draft';
 import { MINUTE } from '@/domain/time/clock';
 import { sheetLength } from '@/domain/tools/scoreSheet';
@@ -9,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import { Inline } from '@/ui/layout';
 import { useToast } from '@/ui/Toast';
+import { sizes } from '@/ui/tokens';
 import { GamePicker } from '../../games/GamePicker';
 import { useRewardMoment } from '../../rewards/RewardMoment';
 import { useCommand } from '../../shell/useCommand';
@@ -34,6 +36,8 @@ export function SaveSheet({
   const toast = useToast();
   const celebrate = useRewardMoment();
   const { clock } = useJournal();
+  // One line leaves the games room above a phone's keyboard, but a mouse cannot scroll it.
+  const narrow = useWindowDimensions().width < sizes.column;
   const words = t.tools.sheet;
   const [asking, setAsking] = useState<{ way: Way; keptMs: number | null } | null>(null);
   const [lengthMs, setLengthMs] = useState<number | null>(null);
@@ -75,6 +79,7 @@ export function SaveSheet({
           onClose={() => setAsking(null)}
         >
           <Choice
+            scroll={narrow}
             label={words.length}
             options={[...new Set([asking.keptMs, ...LENGTHS_MS])].map((value) => ({
               value,
