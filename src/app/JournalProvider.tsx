@@ -27,7 +27,8 @@ export function JournalProvider({
       // Whatever fails here is simply done at the next return.
       upkeep(journal).then(refresh, refresh);
     };
-    const unsubscribe = journal.onChange(refresh);
+    // A form that closes on saving is gone by then, and reads nothing in vain.
+    const unsubscribe = journal.onChange(() => setTimeout(refresh));
     const foreground = AppState.addEventListener(
       'change',
       (state) => state === 'active' && catchUp(),
