@@ -50,7 +50,7 @@ test.each([
     expect((await driver.during(work)).length).toBeLessThanOrEqual(most);
     expect(
       (await planOf(work)).filter((step) =>
-        /^SCAN (sessions|seats|meals|credits|gold|photos)(?! USING INDEX meals_undigested)/.test(
+        /^SCAN (sessions|seats|meals|credits|gold|photos|game_genres)(?! USING INDEX meals_undigested)/.test(
           step,
         ),
       ),

@@ -28,7 +28,9 @@ export async function gameStats(
   const order = by === 'hours' ? sql`ms desc, n desc, id` : sql`n desc, ms desc, id`;
   const top = (rows: SQL, more = sql``): SQL =>
     sql`(select json_group_array(json_object('id', id, 'sessions', n, 'activeMs', ms ${more})) from (${rows} order by ${order} limit ${TOP}))`;
-  const genres = sql`select genre, n, ms from ${COUNTED_GENRES} join played on game_id = played.id`;
+  // The condition repeats the join, since only then does SQLite look up the played games alone.
+  const genres = sql`select genre, n, ms from ${COUNTED_GENRES} join played on game_id = played.id
+    where game_id in (select id from played)`;
   const row = await db.get<string[]>(sql`
     with played as materialized (
       select id, title, kind, cover_path, platform, status, n, ms
