@@ -9,9 +9,11 @@ import { colours } from '@/ui/tokens';
 import { ChosenLanguage } from './ChosenLanguage';
 import { JournalProvider } from './JournalProvider';
 import { Navigation } from './Navigation';
-import { openJournal, openSample } from './openJournal';
+import { openJournal } from './openJournal';
 import { CannotOpen, OpenElsewhere } from './Unopened';
 import { useStartUp, type OpenJournal, type StartUp } from './useStartUp';
+
+const openSample: OpenJournal = async () => (await import('./openSample')).openSample();
 
 function Started({ state, onRetry }: { state: StartUp; onRetry: () => void }): ReactNode {
   if (state.stage === 'elsewhere') return <OpenElsewhere />;

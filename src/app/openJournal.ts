@@ -1,22 +1,15 @@
-import { databaseBehind, openDatabase } from '@/db/database';
+import { databaseBehind } from '@/db/database';
 import type { SqlDriver } from '@/db/driver';
 import { migrate, migrations } from '@/db/migrate';
 import { isStorageFull } from '@/features/shell/causeOf';
 import type { Archive } from '@/journal/backup/archive';
 import type { Watcher } from '@/journal/backup/refusal';
 import { createJournal, type Journal, type World } from '@/journal/journal';
-import { changeSettings, getSettings } from '@/journal/settings/settings';
 import { upkeep } from '@/journal/upkeep';
 import { scheduleBackgroundWork } from '@/platform/background';
 import { openFileStore } from '@/platform/files';
 import { deleteSqlite, openSqlite } from '@/platform/sqlite';
-import {
-  deviceLanguage,
-  systemClock,
-  systemId,
-  systemRandom,
-  systemSha256,
-} from '@/platform/system';
+import { systemClock, systemId, systemRandom, systemSha256 } from '@/platform/system';
 
 const FIRST_DATABASE = 'journal.db';
 /** Names the database in use, once a damaged one has been left behind. */
@@ -119,18 +112,4 @@ export async function recoverJournal(
     throw error;
   }
   await world.files.write(POINTER, new TextEncoder().encode(name));
-}
-
-/** A made-up journal in memory, with files of its own. It never touches the device's. */
-export async function openSample(): Promise<Journal> {
-  const { fillJournal, SAMPLE } = await import('@/journal/sample/fillJournal');
-  const { language } = await getSettings(await openJournal());
-  const journal = createJournal(
-    await openDatabase(await openSqlite(async () => ':memory:')),
-    deviceWorld('sample'),
-  );
-  await upkeep(journal);
-  await changeSettings(journal, { language });
-  await fillJournal(journal, { ...SAMPLE, language: language ?? deviceLanguage() });
-  return journal;
 }
