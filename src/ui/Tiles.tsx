@@ -1,14 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { pageTextScale } from '@/platform/page';
+import { View } from 'react-native';
+import { useTextScale } from './enlarged';
 import { sizes } from './tokens';
 import { useColumnWidth } from './useColumnWidth';
 
 /** Equal cells, as many to a row as are at least `least` points wide. */
 export function Tiles({ least, children }: { least: number; children: ReactNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const [width, measure] = useColumnWidth();
-  const columns = Math.max(1, Math.floor(width / (least * Math.max(1, fontScale, pageTextScale))));
+  const columns = Math.max(1, Math.floor(width / (least * useTextScale())));
   return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap' }} onLayout={measure}>
       {Children.map(

@@ -32,7 +32,8 @@ function Picker({ label, shown, onPick, ...options }: PickerProps): ReactNode {
           display="compact"
           themeVariant="dark"
           accentColor={colours.amber}
-          locale={t.language}
+          // Plain English would mean a 12-hour clock and a week from Sunday.
+          locale={t.language === 'en' ? 'en-GB' : t.language}
         />
       ) : (
         <Button

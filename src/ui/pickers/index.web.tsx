@@ -1,9 +1,12 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '@/i18n/useT';
 import { Caption } from '../Chip';
+import { useTextScale } from '../enlarged';
 import { frames } from '../frame';
-import { Stack } from '../layout';
+import { Icon } from '../Icon';
+import { Inline, Stack } from '../layout';
+import { Text } from '../Text';
 import { colours, sizes, space } from '../tokens';
 import type { DayPickerProps, TimePickerProps } from './picker';
 
@@ -12,16 +15,28 @@ const EARLIEST = '1900-01-01';
 interface PickerProps extends Pick<ComponentProps<'input'>, 'type' | 'min' | 'max'> {
   label: string;
   value: string;
+  shown: string;
   onPick: (value: string) => void;
 }
 
-function Picker({ label, value, onPick, ...input }: PickerProps): ReactNode {
+/** A browser's input speaks the browser's language, so it shows only while it is being edited. */
+function Picker({ label, value, shown, onPick, ...input }: PickerProps): ReactNode {
   // A date that is being typed passes through blanks and the year 0002, which are not picks.
   const [typed, setTyped] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
+  const fontSize = 16 * useTextScale();
   return (
     <Stack gap="xs" fill>
       <Caption>{label}</Caption>
-      <View style={typed === null ? frames.well : frames.wellWrong}>
+      <View style={frames[typed !== null ? 'wellWrong' : focused ? 'wellFocused' : 'well']}>
+        {!focused && (
+          <Inline aria-hidden wrap={false} gap="none" style={styles.shown}>
+            <Text fill numberOfLines={1}>
+              {shown}
+            </Text>
+            <Icon name={input.type === 'date' ? 'calendar' : 'clock'} colour="muted" scale={1.5} />
+          </Inline>
+        )}
         <input
           {...input}
           required
@@ -32,8 +47,12 @@ function Picker({ label, value, onPick, ...input }: PickerProps): ReactNode {
             setTyped(whole ? null : target.value);
             if (whole) onPick(target.value);
           }}
-          onBlur={() => setTyped(null)}
-          style={look}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            setTyped(null);
+          }}
+          style={{ ...look, fontSize, opacity: Number(focused) }}
         />
       </View>
     </Stack>
@@ -41,16 +60,25 @@ function Picker({ label, value, onPick, ...input }: PickerProps): ReactNode {
 }
 
 export function DayPicker({ label, value, onChange, latest }: DayPickerProps): ReactNode {
+  const t = useT();
   return (
-    <Picker type="date" label={label} value={value} min={EARLIEST} max={latest} onPick={onChange} />
+    <Picker
+      type="date"
+      label={label}
+      value={value}
+      shown={t.format.day(value)}
+      min={EARLIEST}
+      max={latest}
+      onPick={onChange}
+    />
   );
 }
 
 export function TimePicker({ label, value, onChange }: TimePickerProps): ReactNode {
-  const t = useT();
+  const time = useT().format.time(value);
   const pick = (text: string): void =>
     onChange({ hour: Number(text.slice(0, 2)), minute: Number(text.slice(3, 5)) });
-  return <Picker type="time" label={label} value={t.format.time(value)} onPick={pick} />;
+  return <Picker type="time" label={label} value={time} shown={time} onPick={pick} />;
 }
 
 const look = {
@@ -62,5 +90,10 @@ const look = {
   background: 'none',
   color: colours.text,
   colorScheme: 'dark',
-  font: '16px system-ui, sans-serif',
+  outline: 0,
+  fontFamily: 'system-ui, sans-serif',
 } as const;
+
+const styles = StyleSheet.create({
+  shown: { position: 'absolute', inset: 0, paddingHorizontal: 6, pointerEvents: 'none' },
+});
