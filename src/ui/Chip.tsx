@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { arrowsMoveFocus } from '@/platform/keys';
+import { hasMouse } from '@/platform/page';
 import { frames } from './frame';
 import { Inline, Stack } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useTextRoom } from './TextRoom';
 import { space } from './tokens';
 
 export interface ChipProps {
@@ -33,13 +36,14 @@ export function Chip({
   spoken,
   ...tap
 }: ChipProps): ReactNode {
+  const { cramped } = useTextRoom();
   return (
     <Tap
       {...tap}
       label={spoken ?? label}
       role={role ?? (selected === undefined ? 'button' : 'checkbox')}
       aria-checked={selected}
-      style={styles.tap}
+      style={cramped ? styles.whole : styles.tap}
     >
       <View style={[lit ? frames.amber : frames.panel, styles.face, hideLabel && styles.picture]}>
         {lead}
@@ -47,7 +51,7 @@ export function Chip({
           <Text
             variant="small"
             colour={lit ? 'onAmber' : 'text'}
-            numberOfLines={1}
+            numberOfLines={cramped ? undefined : 1}
             style={styles.label}
           >
             {label}
@@ -70,17 +74,24 @@ export interface ChipsProps {
 
 export function Chips({ label, bare, scroll, role = 'group', children }: ChipsProps): ReactNode {
   const chips = (
-    <Inline role={role} aria-label={label} wrap={!scroll} gap="none" style={styles.chips}>
+    <Inline
+      {...arrowsMoveFocus}
+      role={role}
+      aria-label={label}
+      wrap={!scroll}
+      gap="none"
+      style={styles.chips}
+    >
       {children}
     </Inline>
   );
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.whole}>
       {!bare && <Caption>{label}</Caption>}
       {scroll ? (
         <ScrollView
           horizontal
-          showsHorizontalScrollIndicator={false}
+          showsHorizontalScrollIndicator={hasMouse}
           keyboardShouldPersistTaps="handled"
         >
           {chips}
@@ -136,6 +147,7 @@ export function Choice<T>({
 
 const styles = StyleSheet.create({
   tap: { maxWidth: 280 },
+  whole: { maxWidth: '100%' },
   chips: { columnGap: space.xs },
   face: {
     minHeight: 30,

@@ -1,9 +1,10 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useT } from '@/i18n/useT';
+import { growsWithText } from '@/platform/page';
 import { IconButton } from './Button';
 import { Caption } from './Chip';
-import { enlarged } from './enlarged';
+import { enlarged, mostGrowth } from './enlarged';
 import { frames } from './frame';
 import { Icon } from './Icon';
 import { Stack } from './layout';
@@ -44,6 +45,7 @@ export function Field({
   ...input
 }: FieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const most = mostGrowth(styles.input.fontSize);
   return (
     <Stack gap="xs" fill={fill}>
       {!bare && <Caption>{label}</Caption>}
@@ -65,12 +67,13 @@ export function Field({
           }}
           // iOS keeps a field in sight above the keyboard only if the field does not scroll itself.
           scrollEnabled={input.multiline ? false : undefined}
+          maxFontSizeMultiplier={most}
           keyboardAppearance="dark"
           placeholderTextColor={colours.hint}
           selectionColor={colours.amberDeep}
           style={[
             styles.input,
-            enlarged(styles.input),
+            enlarged(styles.input, most),
             input.multiline && styles.multiline,
             centred && styles.centred,
           ]}
@@ -157,6 +160,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  multiline: { ...growsWithText, minHeight: 88, textAlignVertical: 'top' },
   centred: { textAlign: 'center', fontWeight: '700', paddingHorizontal: space.xs },
 });

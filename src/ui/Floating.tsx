@@ -1,18 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from './tokens';
 
-/** A card over the screen, above the tabs, that blocks nothing around it. */
-export function Floating({
-  above = 68,
-  children,
-}: {
+export interface FloatingProps {
+  /** Points to leave free at the bottom. */
   above?: number;
+  atTop?: boolean;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** A card over the screen that blocks nothing around it, and scrolls if large text makes it too tall. */
+export function Floating({ above = 68, atTop, children }: FloatingProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.place, { bottom: useSafeAreaInsets().bottom + above }]}>{children}</View>
+    <View
+      style={[styles.place, !atTop && styles.low, { top: top + space.xs, bottom: bottom + above }]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.card}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 
@@ -25,4 +37,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     pointerEvents: 'box-none',
   },
+  low: { justifyContent: 'flex-end' },
+  card: { flexGrow: 0 },
 });

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Inline, Stack } from './layout';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
+import { useTextRoom } from './TextRoom';
 import { colours, sizes, space } from './tokens';
 
 export interface RowProps extends Pick<TapProps, 'testID' | 'role' | 'aria-checked'> {
@@ -31,19 +32,38 @@ export function Row({
   children,
   ...props
 }: RowProps): ReactNode {
-  const content = (
+  const { cramped } = useTextRoom();
+  const details = (
+    <>
+      {Boolean(detail) && (
+        <Text variant="small" colour="muted">
+          {detail}
+        </Text>
+      )}
+      {children}
+    </>
+  );
+  const content = cramped ? (
+    <Inline style={[styles.row, styles.wrapped]}>
+      {lead}
+      <Text variant="strong" style={styles.title}>
+        {title}
+      </Text>
+      {Boolean(detail || children) && (
+        <Stack gap="none" fill>
+          {details}
+        </Stack>
+      )}
+      {trail}
+    </Inline>
+  ) : (
     <Inline gap="m" style={styles.row}>
       {lead}
       <Stack gap="none" fill>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
-        {Boolean(detail) && (
-          <Text variant="small" colour="muted">
-            {detail}
-          </Text>
-        )}
-        {children}
+        {details}
       </Stack>
       {trail === undefined ? onPress && <Icon name="forward" colour="hint" scale={1.5} /> : trail}
     </Inline>
@@ -88,6 +108,8 @@ export function Toggle({ label, value, onChange, ...row }: ToggleProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 6 },
+  wrapped: { rowGap: 0, alignContent: 'center' },
+  title: { flexGrow: 1 },
   divider: { height: sizes.pixel, backgroundColor: colours.panel },
   track: {
     ...frame({ fill: colours.sunken, edge: colours.lineStrong }),

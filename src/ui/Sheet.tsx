@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +10,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n/useT';
+import { unfocusable } from '@/platform/keys';
+import { focusFront } from '@/platform/keys/focus';
 import { IconButton } from './Button';
 import { frame } from './frame';
 import { Inline } from './layout';
@@ -41,6 +43,8 @@ export function Sheet({
   const t = useT();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width > sizes.column;
+  // A modal forgets who opened it when a field inside takes the focus at once.
+  useEffect(() => focusFront, []);
   return (
     <Modal
       transparent
@@ -50,7 +54,7 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable {...unfocusable} aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.stage,
@@ -69,6 +73,7 @@ export function Sheet({
               <View style={[styles.content, styles.list]}>{children}</View>
             ) : (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 style={styles.scroll}
                 contentContainerStyle={styles.content}

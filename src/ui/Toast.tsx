@@ -1,7 +1,8 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { EmblemName } from '@/art/emblems';
 import { useT } from '@/i18n/useT';
+import { onUndoKey } from '@/platform/keys';
 import { Button, IconButton } from './Button';
 import { Floating } from './Floating';
 import { frames } from './frame';
@@ -30,6 +31,12 @@ export function useToast(): (toast: Toast) => void {
 function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): ReactNode {
   const t = useT();
   const { text, emblem, problem, undo } = toast;
+  const takeBack = (): unknown => {
+    onClose();
+    return undo?.();
+  };
+  const onKey = useEffectEvent(takeBack);
+  useEffect(() => undo && onUndoKey(() => onKey()), [undo]);
   return (
     <Floating above={ABOVE_FOOTER}>
       <Inline
@@ -41,16 +48,7 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
         <Text variant="small" fill style={styles.text}>
           {text}
         </Text>
-        {undo && (
-          <Button
-            look="quiet"
-            label={t.common.undo}
-            onPress={() => {
-              onClose();
-              return undo();
-            }}
-          />
-        )}
+        {undo && <Button look="quiet" label={t.common.undo} onPress={takeBack} />}
         <IconButton icon="close" colour="muted" label={t.common.close} onPress={onClose} />
       </Inline>
     </Floating>
@@ -74,8 +72,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Clear of the tabs and of a form's Save button. */
-const ABOVE_FOOTER = 136;
+/** Clear of the tabs, of a bar over them and of a form's Save button. */
+const ABOVE_FOOTER = 176;
 
 const styles = StyleSheet.create({
   toast: { paddingLeft: space.m },

@@ -1,2 +1,11 @@
 /** Props that let the space bar press a control. Phones do that by themselves. */
 export const spaceBarPresses: (press: () => void) => object = () => ({});
+
+/** Props for a group in which the left and right arrows lead from one control to the next. */
+export const arrowsMoveFocus: object = {};
+
+/** Props for something that can be pressed and must never take the focus. */
+export const unfocusable: object = { focusable: false };
+
+/** Answers Ctrl+Z or ⌘Z, and returns the way to stop. */
+export const onUndoKey: (undo: () => void) => () => void = () => () => undefined;

@@ -4,3 +4,8 @@ export const declareLanguage: (language: string) => void = () => undefined;
 export const declareTitle: (title: string) => void = () => undefined;
 
 export const pageTextScale: number = 1;
+
+export const hasMouse: boolean = false;
+
+/** The style of a field that grows with its text. On a phone it does so by itself. */
+export const growsWithText: object = {};
