@@ -1,8 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { startsStill } from '@/platform/page';
 
 const listeners = new Set<() => void>();
-let reduced = false;
+let reduced = startsStill;
 let watching = false;
 
 function set(value: boolean): void {

@@ -1,13 +1,10 @@
+import { controlsOf, FIELDS } from './controls';
+
 const LAYERS = 'main, [aria-modal]';
-const FIELDS = 'input, textarea';
 
 /** For each screen or sheet, the control that last had the focus and its place among the others. */
 const visited = new WeakMap<Element, { control: HTMLElement; place: number }>();
 let watching = false;
-
-function controlsOf(layer: Element): HTMLElement[] {
-  return [...layer.querySelectorAll<HTMLElement>(`[tabindex="0"], ${FIELDS}`)];
-}
 
 function remember({ target }: Event): void {
   const control = target as HTMLElement;

@@ -9,3 +9,6 @@ export const unfocusable: object = { focusable: false };
 
 /** Answers Ctrl+Z or ⌘Z, and returns the way to stop. */
 export const onUndoKey: (undo: () => void) => () => void = () => () => undefined;
+
+/** Props for a recycled list, so that Tab goes through its rows from top to bottom. */
+export const tabsDownwards: object = {};

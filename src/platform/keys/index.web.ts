@@ -1,4 +1,5 @@
 import type { KeyboardEvent as ReactKeyboardEvent } from 'react';
+import { controlsOf, FIELDS } from './controls';
 
 type KeyEvent = ReactKeyboardEvent<HTMLElement>;
 
@@ -23,7 +24,7 @@ export const arrowsMoveFocus = {
     const step = steps[event.key];
     if (!step || event.altKey || event.metaKey) return;
     event.preventDefault();
-    const controls = [...event.currentTarget.querySelectorAll<HTMLElement>('[tabindex="0"]')];
+    const controls = controlsOf(event.currentTarget);
     controls.at((controls.indexOf(event.target as HTMLElement) + step) % controls.length)?.focus();
   },
 };
@@ -35,10 +36,30 @@ export function onUndoKey(undo: () => void): () => void {
   const answer = (event: KeyboardEvent): void => {
     // A Russian layout has «я» on that key.
     const asked = /^[zя]$/.test(event.key) && (event.ctrlKey || event.metaKey) && !event.shiftKey;
-    if (!asked || (event.target as Element).matches('input, textarea')) return;
+    if (!asked || (event.target as Element).matches(FIELDS)) return;
     event.preventDefault();
     undo();
   };
   document.addEventListener('keydown', answer);
   return () => document.removeEventListener('keydown', answer);
 }
+
+/** Recycled rows stand in the document in any order, and that is the order that Tab would follow. */
+export const tabsDownwards = {
+  onKeyDown: (event: KeyEvent): void => {
+    if (event.key !== 'Tab') return;
+    const controls = controlsOf(event.currentTarget);
+    const inSight = controls
+      .map((control) => ({ control, box: control.getBoundingClientRect() }))
+      .sort(({ box: a }, { box: b }) =>
+        a.top + 1 < b.bottom && b.top + 1 < a.bottom ? a.left - b.left : a.top - b.top,
+      );
+    const at = inSight.findIndex(({ control }) => control === event.target);
+    if (at < 0) return;
+    const next = inSight[at + (event.shiftKey ? -1 : 1)];
+    // From the document's first or last row the browser itself leads out of the list.
+    if (!next) return controls.at(event.shiftKey ? 0 : -1)?.focus({ preventScroll: true });
+    event.preventDefault();
+    next.control.focus();
+  },
+};

@@ -13,3 +13,5 @@ export const pageTextScale = parseFloat(getComputedStyle(document.documentElemen
 export const hasMouse = matchMedia('(pointer: fine)').matches;
 
 export const growsWithText = { fieldSizing: 'content' };
+
+export const startsStill = matchMedia('(prefers-reduced-motion: reduce)').matches;
