@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
 import { STARTER } from '@/domain/creatures/speciesIds';
 import { isRunning } from '@/domain/sessions/timer';
 import { useT } from '@/i18n/useT';
@@ -8,9 +7,9 @@ import { getTimer } from '@/journal/timer/storedTimer';
 import { pauseTimer } from '@/journal/timer/timerCommands';
 import { feel } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
+import { Floating } from '@/ui/Floating';
 import { Inline, Panel, Stack } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/tokens';
 import { CreatureSprite } from '../creatures/CreatureSprite';
 import { useCommand } from '../shell/useCommand';
 import { useRead } from '../shell/useRead';
@@ -20,7 +19,6 @@ import { useSessionNotices } from './useSessionNotices';
 export function BreakPrompt(): ReactNode {
   const t = useT();
   const run = useCommand();
-  const { top } = useSafeAreaInsets();
   const timer = useRead(getTimer);
   const [promptedFor, setPromptedFor] = useState<string | null>(null);
   useSessionNotices(timer, (sessionId) => {
@@ -35,8 +33,8 @@ export function BreakPrompt(): ReactNode {
   if (!open) return null;
   const words = t.phone.breaks;
   return (
-    <View style={[styles.place, { top: top + space.xs }]}>
-      <Panel look="lit" testID="break-prompt" role="status" style={styles.prompt}>
+    <Floating atTop>
+      <Panel look="lit" testID="break-prompt" role="status">
         <Inline align="flex-start">
           <CreatureSprite species={STARTER} stage={1} scale={2} />
           <Stack fill gap="xs">
@@ -54,17 +52,6 @@ export function BreakPrompt(): ReactNode {
           <Button fill look="primary" label={words.take} onPress={() => run(pauseTimer)} />
         </Inline>
       </Panel>
-    </View>
+    </Floating>
   );
 }
-
-const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: space.s,
-    right: space.s,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  prompt: { width: '100%', maxWidth: 480 },
-});
