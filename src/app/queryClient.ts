@@ -11,8 +11,8 @@ function afterAllReads(cache: QueryCache): (notify: () => void) => void {
     if (reading.size === 0) held.splice(0).forEach((notify) => notify());
   };
   cache.subscribe(({ type, query }) => {
-    if (!query.meta?.readsJournal) return;
-    if (type !== 'removed' && query.state.fetchStatus === 'fetching') reading.add(query);
+    if (!query.meta?.readsJournal || (type !== 'updated' && type !== 'removed')) return;
+    if (type === 'updated' && query.state.fetchStatus === 'fetching') reading.add(query);
     else if (reading.delete(query)) queueMicrotask(release);
   });
   return (notify) => {

@@ -25,6 +25,7 @@ export async function sweepUnused(
   launchedAt: number,
   untouched: () => boolean,
 ): Promise<void> {
+  if (!untouched()) return;
   const kept = [...(await picturesInSnapshots(journal)), ...(await picturesLeftBehind(journal))];
   await sweepPictures(journal, launchedAt, kept, untouched);
 }

@@ -7,6 +7,7 @@ import { listSnapshots, SNAPSHOTS, type Occasion } from './snapshotList';
 const KEPT: Record<Occasion, number> = { daily: 7, update: 2, restore: 3 };
 /** Trying one backup after another must not push out the journal that was there before the first. */
 const UNDO_KEPT_MS = 30 * DAY;
+const LARGE_BYTES = 50_000;
 
 /** A backup without its pictures, which stay in the file store for as long as a snapshot names them. */
 export async function takeSnapshot(
@@ -15,7 +16,12 @@ export async function takeSnapshot(
   occasion: Occasion,
 ): Promise<string> {
   const chunks: Uint8Array[] = [];
-  await writeArchive(world, async (chunk) => void chunks.push(chunk), contents);
+  async function keep(chunk: Uint8Array): Promise<void> {
+    chunks.push(chunk);
+    // Nothing else here waits for the device, so a long history would hold up the screens.
+    if (chunk.length > LARGE_BYTES) await new Promise((resolve) => setTimeout(resolve));
+  }
+  await writeArchive(world, keep, contents);
   // In one piece, because the store makes a whole file appear at once.
   const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
   chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
