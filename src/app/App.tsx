@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SampleContext } from '@/features/shell/sample';
 import { DictionaryContext } from '@/i18n/useT';
+import { TextRoom } from '@/ui/TextRoom';
 import { colours } from '@/ui/tokens';
 import { ChosenLanguage } from './ChosenLanguage';
 import { JournalProvider } from './JournalProvider';
@@ -45,7 +46,9 @@ export function App({ open = openJournal }: { open?: OpenJournal }): ReactNode {
           {state && (
             <DictionaryContext value={state.dictionary}>
               <SampleContext value={{ shown, show }}>
-                <Started state={state} onRetry={() => show(false)} />
+                <TextRoom>
+                  <Started state={state} onRetry={() => show(false)} />
+                </TextRoom>
               </SampleContext>
             </DictionaryContext>
           )}

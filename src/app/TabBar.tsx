@@ -9,6 +9,7 @@ import { useT } from '@/i18n/useT';
 import { Emblem } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
+import { BarText } from '@/ui/TextRoom';
 import { colours, sizes, space } from '@/ui/tokens';
 import { SampleBar } from './SampleBar';
 
@@ -36,8 +37,10 @@ export function TabBar({ state, insets, side }: BottomTabBarProps & { side: bool
       role="navigation"
       style={side ? [styles.side, { paddingTop: insets.top + space.s }] : undefined}
     >
-      <SampleBar />
-      {!showsTime && <TimerBar />}
+      <BarText>
+        <SampleBar />
+        {!showsTime && <TimerBar />}
+      </BarText>
       <View
         role="tablist"
         style={side ? styles.sideTabs : [styles.bottomTabs, { paddingBottom: insets.bottom }]}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { tabsDownwards } from '@/platform/keys';
 import { Divider } from './Row';
 import { Loading } from './states';
 import { space } from './tokens';
@@ -41,6 +42,8 @@ export function List<T>({ pages, row, header, empty, flush, ...props }: ListProp
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={flush ? undefined : styles.content}
+      tabIndex={0}
+      {...tabsDownwards}
       {...props}
     />
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { enlarged } from './enlarged';
+import { enlarged, mostGrowth } from './enlarged';
+import { styleFor } from './styleFor';
+import { crampedFill, useTextRoom } from './TextRoom';
 import { colours, fonts, type Colour } from './tokens';
 
 const variants = StyleSheet.create({
@@ -18,13 +20,27 @@ const variants = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 19 },
 });
 
+type Variant = keyof typeof variants;
+
+/** These letters are twice as wide as the others, so they are large already. */
+const wideFaceGrowth: Partial<Record<Variant, number>> = { giant: 1, display: 1.5 };
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variants;
+  variant?: Variant;
   colour?: Colour;
   align?: 'left' | 'center' | 'right';
   /** Takes the spare width of its row, and wraps. */
   fill?: boolean;
 }
+
+const look = styleFor((colour: Colour, textAlign: TextProps['align']) => ({
+  color: colours[colour],
+  textAlign,
+  flexShrink: 1,
+  // On the web a text is otherwise never narrower than its longest word.
+  minWidth: 0,
+  maxWidth: '100%' as const,
+}));
 
 export function Text({
   variant = 'body',
@@ -32,23 +48,31 @@ export function Text({
   align,
   fill,
   style,
-  maxFontSizeMultiplier: most = variant === 'giant' ? 1 : 2,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = wideFaceGrowth[variant],
   ...props
 }: TextProps): ReactNode {
+  const { fontSize = variants[variant].fontSize, lineHeight = variants[variant].lineHeight } =
+    StyleSheet.flatten(style) ?? {};
+  const room = useTextRoom();
+  const most = allowFontScaling
+    ? Math.min(room.most, maxFontSizeMultiplier ?? mostGrowth(fontSize))
+    : 1;
   return (
     <NativeText
+      // Android would enlarge the lines' height past any limit.
+      allowFontScaling={most > 1}
       maxFontSizeMultiplier={most}
       {...props}
       style={[
         variants[variant],
-        enlarged(variants[variant], most ?? undefined),
-        styles.text,
-        fill && styles.fill,
-        { color: colours[colour], textAlign: align },
+        look(colour, align),
+        fill && (room.cramped ? crampedFill : styles.fill),
         style,
+        enlarged({ fontSize, lineHeight }, most),
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { frames, type FrameName } from './frame';
 import { styleFor } from './styleFor';
+import { crampedFill, useTextRoom } from './TextRoom';
 import { sizes, space, type Space } from './tokens';
 
 export interface BoxProps extends ViewProps {
@@ -22,12 +23,20 @@ const box = styleFor(
 
 /** One under another. */
 export function Stack({ gap = 's', align, justify, fill, style, ...props }: BoxProps): ReactNode {
-  return <View {...props} style={[box(gap, align, justify), fill && styles.fill, style]} />;
+  const filling = useTextRoom().cramped ? crampedFill : styles.fill;
+  return <View {...props} style={[box(gap, align, justify), fill && filling, style]} />;
 }
 
-/** Side by side. */
+/** Side by side. Large text makes it wrap, unless `wrap` is false. */
 export function Inline({ wrap, style, ...props }: BoxProps & { wrap?: boolean }): ReactNode {
-  return <Stack align="center" {...props} style={[styles.inline, wrap && styles.wrap, style]} />;
+  const { cramped } = useTextRoom();
+  return (
+    <Stack
+      align="center"
+      {...props}
+      style={[styles.inline, (wrap ?? cramped) && styles.wrap, style]}
+    />
+  );
 }
 
 /** A stack in a pixel frame. */

@@ -18,7 +18,7 @@ import { Fireside } from './Fireside';
 function Fact({ name, value }: { name: string; value: string }): ReactNode {
   return (
     <Inline align="flex-start">
-      <Text variant="small" colour="muted" style={{ width: '38%' }}>
+      <Text variant="small" colour="muted" style={{ minWidth: '38%' }}>
         {name}
       </Text>
       <Text variant="small" fill>

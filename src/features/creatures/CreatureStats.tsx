@@ -30,4 +30,4 @@ export function CreatureStats({ stats }: { stats: Stats }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ name: { width: '38%' }, value: { minWidth: 28 } });
+const styles = StyleSheet.create({ name: { minWidth: '38%' }, value: { minWidth: 28 } });

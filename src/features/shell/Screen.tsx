@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/Button';
 import { column, Inline } from '@/ui/layout';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/Text';
+import { BarText } from '@/ui/TextRoom';
 import { colours, sizes, space } from '@/ui/tokens';
 import { isTab } from './routes';
 import { useGo } from './useGo';
@@ -43,27 +44,30 @@ export function Screen({
   return (
     <View role="main" style={styles.screen}>
       <View style={[styles.beam, { paddingTop: top }]}>
-        <Inline gap="none" style={[column, styles.header, atRoot && styles.rootHeader]}>
-          {!atRoot && (
-            <IconButton icon="back" colour="amber" label={t.common.back} onPress={go.back} />
-          )}
-          <Text
-            variant={atRoot ? 'display' : 'heading'}
-            colour="amberLight"
-            role="heading"
-            aria-level={1}
-            numberOfLines={1}
-            fill
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {actions}
-        </Inline>
+        <BarText>
+          <Inline gap="none" style={[column, styles.header, atRoot && styles.rootHeader]}>
+            {!atRoot && (
+              <IconButton icon="back" colour="amber" label={t.common.back} onPress={go.back} />
+            )}
+            <Text
+              variant={atRoot ? 'display' : 'heading'}
+              colour="amberLight"
+              role="heading"
+              aria-level={1}
+              numberOfLines={1}
+              fill
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {actions}
+          </Inline>
+        </BarText>
       </View>
       {layout === 'scroll' ? (
         <ScrollView
           ref={scroller}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
         >

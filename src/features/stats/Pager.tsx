@@ -16,7 +16,7 @@ export function Pager({
 }): ReactNode {
   const t = useT();
   return (
-    <Inline>
+    <Inline wrap={false}>
       <IconButton
         icon="back"
         colour="amber"

@@ -96,7 +96,9 @@ export function TavernScreen(): ReactNode {
           </View>
           <Stack gap="xs" style={styles.foot}>
             <MorningReport residents={residents} />
-            <Greeting residents={residents} gold={gold} />
+            <ScrollView alwaysBounceVertical={false}>
+              <Greeting residents={residents} gold={gold} />
+            </ScrollView>
             <Signposts />
           </Stack>
         </View>
@@ -126,6 +128,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 440,
+    maxHeight: '88%',
     paddingHorizontal: space.xs,
     pointerEvents: 'box-none',
   },
