@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '@/i18n/useT';
+import { useTextScale } from '@/ui/enlarged';
 import { Emblem } from '@/ui/Icon';
 import { Inline, Panel } from '@/ui/layout';
 import { Section } from '@/ui/Section';
@@ -14,6 +15,7 @@ const tools = ['dice', 'firstPlayer', 'turnTimer', 'scoreSheet'] as const;
 export function TableTools(): ReactNode {
   const t = useT();
   const go = useGo();
+  const flexBasis = `${45 * useTextScale()}%` as const;
   return (
     <Section title={t.tools.title}>
       <Inline wrap gap="xs" align="stretch">
@@ -22,7 +24,7 @@ export function TableTools(): ReactNode {
             key={tool}
             label={t.tools.names[tool]}
             onPress={() => go.to(tool)}
-            style={styles.tile}
+            style={{ flexBasis, flexGrow: 1 }}
           >
             <Panel look="raised" justify="center" style={styles.face}>
               <Inline>
@@ -40,6 +42,5 @@ export function TableTools(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '45%', flexGrow: 1 },
   face: { flexGrow: 1, paddingHorizontal: space.s },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { TableResult } from '@/domain/sessions/draft';
 import { hasOpponents, sideScore } from '@/domain/sessions/result';
 import { parseScore } from '@/domain/sessions/score';
@@ -7,6 +7,7 @@ import { withNextTeam, withSeatChanged, withWinnerToggled } from '@/domain/sessi
 import { useT } from '@/i18n/useT';
 import { Avatar } from '@/ui/Avatar';
 import { Chip } from '@/ui/Chip';
+import { useTextScale } from '@/ui/enlarged';
 import { ScoreField, type FieldHandle } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Inline, Stack } from '@/ui/layout';
@@ -15,6 +16,8 @@ import { Text } from '@/ui/Text';
 import type { Sitter } from '../../players/usePlayers';
 import type { FieldsProps } from './fields';
 import { TeamToken } from './TeamToken';
+
+const SCORE_WIDTH = 92;
 
 interface SeatRowProps extends FieldsProps {
   result: TableResult;
@@ -36,6 +39,7 @@ export function SeatRow({
   onOpen,
 }: SeatRowProps): ReactNode {
   const t = useT();
+  const width = SCORE_WIDTH * useTextScale();
   const seat = result.seats[index];
   const scoreText = draft.seats[index]?.scoreText ?? '';
   if (!seat) return null;
@@ -73,7 +77,7 @@ export function SeatRow({
           />
         </Stack>
         {scored && (
-          <View style={styles.score}>
+          <View style={{ width }}>
             <ScoreField
               ref={scoreRef}
               label={t.sessions.scoreOf(who.name)}
@@ -106,5 +110,3 @@ export function SeatRow({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ score: { width: 92 } });

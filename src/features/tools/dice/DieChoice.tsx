@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { dieGrid } from '@/art/dice/die';
 import { dieSides, type Dice } from '@/domain/tools/dice';
 import { useT } from '@/i18n/useT';
+import { arrowsMoveFocus } from '@/platform/keys';
 import { frames } from '@/ui/frame';
 import { Inline, Stack } from '@/ui/layout';
 import { PixelArt } from '@/ui/PixelArt';
@@ -19,7 +20,14 @@ export function DieChoice({
   onChange: (sides: Dice['sides']) => void;
 }): ReactNode {
   return (
-    <Inline wrap role="radiogroup" aria-label={useT().tools.dice.die} gap="none" style={styles.row}>
+    <Inline
+      {...arrowsMoveFocus}
+      wrap
+      role="radiogroup"
+      aria-label={useT().tools.dice.die}
+      gap="none"
+      style={styles.row}
+    >
       {dieSides.map((sides) => (
         <Tap
           key={sides}

@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTextScale } from '@/ui/enlarged';
 import { Inline } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 import { useColumnWidth } from '@/ui/useColumnWidth';
@@ -35,14 +36,16 @@ interface SheetPaperProps {
 
 /** Shares the width between the columns, and scrolls sideways when there are too many. */
 export function SheetPaper({ columns, least, children }: SheetPaperProps): ReactNode {
-  const [width] = useColumnWidth();
+  // Widths are counted in points of ordinary text, so larger text leaves fewer of them.
+  const scale = useTextScale();
+  const width = useColumnWidth()[0] / scale;
   const roomy = Math.max(least, ROOMY_COLUMN);
-  const crowded = HEAD_WIDTH + columns * roomy > width;
+  const crowded = scale > 1 || HEAD_WIDTH + columns * roomy > width;
   const share = (crowded ? width : width - HEAD_WIDTH) / columns;
   const fits = share >= Math.max(least, NARROWEST_COLUMN);
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.paper}>
-      <View style={[styles.paper, { width: fits ? 0 : columns * roomy }]}>
+      <View style={[styles.paper, { width: fits ? 0 : columns * roomy * scale }]}>
         <Layout value={{ crowded, columnWidth: fits ? share : roomy }}>{children}</Layout>
       </View>
     </ScrollView>

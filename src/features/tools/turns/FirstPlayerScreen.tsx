@@ -103,5 +103,5 @@ export function FirstPlayerScreen(): ReactNode {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
   name: { alignSelf: 'stretch' },
-  seat: { width: 76, paddingHorizontal: space.xs, paddingVertical: space.xs },
+  seat: { minWidth: 76, maxWidth: '45%', paddingHorizontal: space.xs, paddingVertical: space.xs },
 });
