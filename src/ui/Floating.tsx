@@ -31,12 +31,11 @@ export function Floating({ above = 68, atTop, children }: FloatingProps): ReactN
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
-    paddingHorizontal: space.s,
+    left: space.s,
+    right: space.s,
+    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   low: { justifyContent: 'flex-end' },
-  card: { flexGrow: 0 },
+  card: { flexGrow: 0, width: '100%', maxWidth: 424 },
 });

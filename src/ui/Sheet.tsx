@@ -16,6 +16,7 @@ import { IconButton } from './Button';
 import { frame } from './frame';
 import { Inline } from './layout';
 import { Text } from './Text';
+import { TextRoom } from './TextRoom';
 import { colours, sizes, space } from './tokens';
 
 export interface SheetProps {
@@ -62,27 +63,30 @@ export function Sheet({
             (centred || wide) && styles.centred,
           ]}
         >
-          <View testID={testID} style={[styles.sheet, tall && styles.tall]}>
-            <Inline style={styles.header}>
-              <Text variant="heading" colour="amber" role="heading" aria-level={2} fill>
-                {title}
-              </Text>
-              <IconButton icon="close" colour="muted" label={t.common.close} onPress={onClose} />
-            </Inline>
-            {tall ? (
-              <View style={[styles.content, styles.list]}>{children}</View>
-            ) : (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </View>
+          {/* A sheet that is opened from a bar has room for large text. */}
+          <TextRoom>
+            <View testID={testID} style={[styles.sheet, tall && styles.tall]}>
+              <Inline style={styles.header}>
+                <Text variant="heading" colour="amber" role="heading" aria-level={2} fill>
+                  {title}
+                </Text>
+                <IconButton icon="close" colour="muted" label={t.common.close} onPress={onClose} />
+              </Inline>
+              {tall ? (
+                <View style={[styles.content, styles.list]}>{children}</View>
+              ) : (
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  style={styles.scroll}
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </View>
+          </TextRoom>
         </View>
       </KeyboardAvoidingView>
     </Modal>
