@@ -38,11 +38,9 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
         </>
       }
     >
-      <Inline gap="m">
+      <Inline wrap gap="m">
         <Avatar name={player.name} colour={player.colour} size={64} />
-        <Text variant="title" fill>
-          {player.name}
-        </Text>
+        <Text variant="title">{player.name}</Text>
       </Inline>
       {player.archived && <Notice text={t.players.archivedNote} />}
       <Stack gap="xs">
