@@ -22,7 +22,7 @@ export function SessionPager({ number, total, previousId, nextId }: PlaceInGame)
     />
   );
   return (
-    <Inline>
+    <Inline wrap={false}>
       {arrow('back', words.previous, previousId)}
       <Text variant="small" colour="muted" align="center" aria-live="polite" fill>
         {words.numberOf(number, total)}
