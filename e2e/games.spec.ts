@@ -1,5 +1,5 @@
 import { catalogueReply, jsonReply, solidPng } from '../src/testing/madeUpCatalogue';
-import { expect, test } from './support';
+import { expect, passTime, setClock, test } from './support';
 import { addGame, button, choosePictures, field } from './support/controls';
 
 const shownPictures = (page) =>
@@ -88,6 +88,27 @@ test('a pick fills in what was not typed, and Save never waits for the catalogue
   await expect(page.getByText('Video · 2022 · Gull Studio')).toBeVisible();
   await expect.poll(() => shownPictures(page)).toEqual([33]);
   expect(searched).toEqual(['Broken', 'Harbor', 'Harbor Lights: Fog']);
+});
+
+test('Start looks a new title up only when asked, and so does Edit', async ({ page }) => {
+  const searched = await serveCatalogue(page);
+  await setClock(page, '2026-03-11T19:00:00Z');
+  await page.goto('/play');
+  await button(page, 'Start').click();
+  await page.getByLabel('Find or add a game').fill('Private');
+  await passTime(page, { seconds: 2 });
+  await page.getByLabel('Find or add a game').fill('Harbor');
+  await button(page, 'Look up now').click();
+  await page.getByTestId('catalogue-result').filter({ hasText: 'Fog' }).click();
+  await button(page, /^Harbor Lights: Fog.*Started/).click();
+  await expect(page.getByText('Video · 2022 · Gull Studio')).toBeVisible();
+  await expect(page.getByText('Action · RPG')).toBeVisible();
+  await button(page, 'Edit').click();
+  await field(page, 'Title').fill('Renamed');
+  await passTime(page, { seconds: 2 });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Start session')).toBeVisible();
+  expect(searched).toEqual(['Harbor']);
 });
 
 test('photos are scaled and kept, a damaged one is named, and deleting can be undone', async ({

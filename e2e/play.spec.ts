@@ -167,6 +167,23 @@ test('going back resumes the timer, and Save waits for photos that are being add
   await expect(second.getByTestId('photo'), 'in the tab that took over').toHaveCount(3);
 });
 
+test('a timer left for 26 hours asks whether play has stopped, and not for a break', async ({
+  page,
+}) => {
+  await setClock(page, EVENING);
+  await addGame(page, 'Tower');
+  await button(page, 'Start session').click();
+  await expect(stopwatch(page)).toBeVisible();
+  await setClock(page, '2026-03-12T21:00:00Z');
+  await page.goto('/tavern');
+  await expect(page.getByTestId('break-prompt')).toContainText('Still playing?');
+  await button(page, 'I have stopped').click();
+  await page.getByLabel('End time').fill('21:30');
+  await save(page);
+  await tab(page, 'Play').click();
+  await expect(page.getByTestId('session-row')).toContainText(/2\sh\s(29|30)\smin/);
+});
+
 test('play earns gold, and what it buys is shown in the tavern', async ({ page }) => {
   await setClock(page, EVENING);
   await addGame(page, 'Tower');

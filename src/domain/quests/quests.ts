@@ -9,6 +9,8 @@ export const questReward = { xp: 80, gold: 30 } as const;
 
 /** What the user has to play with, which decides the quests that can be done. */
 export interface Means {
+  /** In this week, today included. */
+  daysLeft: number;
   games: number;
   kinds: number;
   genres: number;
@@ -37,7 +39,7 @@ export const questTemplates = {
   playOnce: quest('easy', 'sessions', 1),
   playTwice: quest('easy', 'sessions', 2),
   playThrice: quest('easy', 'sessions', 3),
-  twoDays: quest('easy', 'days', 2),
+  twoDays: quest('easy', 'days', 2, ({ daysLeft }) => daysLeft >= 2),
   oneHour: quest('easy', 'hours', 1),
   twoHours: quest('easy', 'hours', 2),
   quickOne: quest('easy', 'sessions:short', 1),

@@ -28,11 +28,14 @@ function DeleteQuestion({ game, onClose }: Asking): ReactNode {
   const run = useCommand();
   const contents = useReadOnce(gameContents, game.id);
   if (!contents) return null;
+  const losses = (['sessions', 'photos'] as const)
+    .filter((what) => contents[what] > 0)
+    .map((what) => t.common[what](contents[what]));
   return (
     <Dialog
       danger
       title={t.games.deleteTitle}
-      text={t.games.deleteQuestion(game.title, contents.sessions, contents.photos)}
+      text={t.games.deleteQuestion(game.title, losses)}
       action={t.common.delete}
       onClose={onClose}
       onConfirm={async () => (await run(deleteGame, game.id)) && go.back()}

@@ -122,6 +122,7 @@ export function GameDetailFields({ form, change, releasedOn, errorOf }: Props): 
         onClear={() => change({ rating: null })}
       />
       <Field
+        multiline
         label={t.sessions.stopNote}
         value={form.stopNote}
         onChange={(stopNote) => change({ stopNote })}

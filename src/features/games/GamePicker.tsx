@@ -1,20 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { gameKinds, type GameKind } from '@/domain/games/game';
 import { fold } from '@/domain/text/fold';
 import { useT } from '@/i18n/useT';
-import { addGame } from '@/journal/games/addGame';
 import { gameChoices, type GameChoice } from '@/journal/games/gameChoices';
-import { Chip, Chips } from '@/ui/Chip';
 import { SearchField } from '@/ui/Field';
-import { Emblem } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { Row, type RowProps } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { GameCover } from './GameCover';
-import { useCommand } from '../shell/useCommand';
+import { QuickAdd } from './QuickAdd';
 import { useToday } from '../shell/useJournal';
-import { useOnce } from '../shell/useOnce';
 import { usePages } from '../shell/useRead';
 
 export function GameChoiceRow({
@@ -62,7 +57,6 @@ export function GamePicker({
   children,
 }: GamePickerProps): ReactNode {
   const t = useT();
-  const run = useCommand();
   const [search, setSearch] = useState('');
   const { items, more } = usePages(gameChoices, search);
   const key = fold(search);
@@ -72,10 +66,6 @@ export function GamePicker({
     onClose();
     return onPick(id);
   };
-  const add = useOnce(async (kind: GameKind) => {
-    const added = await run(addGame, { title: search, kind });
-    if (added) pick(added.value);
-  });
 
   return (
     <Sheet tall title={title ?? t.play.pickGame} onClose={onClose}>
@@ -100,20 +90,7 @@ export function GamePicker({
             onPress={() => pick(game.id)}
           />
         )}
-        ListFooterComponent={
-          canAdd ? (
-            <Chips label={t.play.addNamed(search.trim())}>
-              {gameKinds.map((kind) => (
-                <Chip
-                  key={kind}
-                  label={t.common.kinds[kind]}
-                  lead={<Emblem name={kind} scale={1.5} />}
-                  onPress={() => add(kind)}
-                />
-              ))}
-            </Chips>
-          ) : null
-        }
+        ListFooterComponent={canAdd ? <QuickAdd title={search.trim()} onAdded={pick} /> : null}
       />
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { findGame } from '@/journal/games/gameChoices';
 import { chronicle, type ChronicleEntry } from '@/journal/games/gameRecord';
 import type { Page, Reader } from '@/journal/journal';
 import { listSessions, type SessionSummary } from '@/journal/sessions/listSessions';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Choice, optionsOf } from '@/ui/Chip';
 import { Inline, Stack } from '@/ui/layout';
 import { List } from '@/ui/List';
@@ -101,7 +101,17 @@ export function GameScreen({ route }: ScreenProps<'game'>): ReactNode {
         header={
           <Stack gap="l">
             <GameSummary game={game} />
-            <Section title={t.games.history}>
+            <Section
+              title={t.games.history}
+              action={
+                <IconButton
+                  icon="search"
+                  colour="amber"
+                  label={t.games.searchHistory}
+                  onPress={() => go.to('journal', { game: id })}
+                />
+              }
+            >
               <Choice
                 bare
                 label={t.games.history}

@@ -34,11 +34,13 @@ function Record({ game }: { game: Game }): ReactNode {
   return (
     <Stack gap="xs">
       <Figures>
-        <Figure
-          label={t.games.total}
-          value={t.format.duration(activeMs + priorMs)}
-          testID="game-time"
-        />
+        {activeMs + priorMs > 0 && (
+          <Figure
+            label={t.games.total}
+            value={t.format.duration(activeMs + priorMs)}
+            testID="game-time"
+          />
+        )}
         <Figure label={t.games.sessions} value={t.format.number(sessions)} />
         {decided > 0 && (
           <Figure label={t.games.winRate} value={`${t.format.number((100 * wins) / decided)}%`} />

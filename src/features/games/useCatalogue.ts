@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import type { Facts } from '@/domain/games/gameForm';
 import { useT } from '@/i18n/useT';
-import { keepCover, storeCover } from '@/journal/games/covers';
+import { fillInGame, keepCover, storeCover } from '@/journal/games/covers';
 import type { Journal } from '@/journal/journal';
 import { openCatalogue } from '@/platform/catalogue';
-import type { CatalogueHit, CoverFile } from '@/platform/catalogue/Catalogue';
+import type { CatalogueHit, CatalogueLanguage, CoverFile } from '@/platform/catalogue/Catalogue';
 
 const PAUSE_MS = 400;
 const FEWEST_LETTERS = 2;
@@ -33,6 +34,19 @@ export function useLookup(typed: string | null): Lookup {
   return data ?? (isError ? 'unavailable' : 'searching');
 }
 
+/** Null when the catalogue does not answer. */
+export async function detailsOf(
+  hit: CatalogueHit,
+  language: CatalogueLanguage,
+): Promise<Pick<Facts, 'maker' | 'genres' | 'cover'> | null> {
+  const details = await openCatalogue()
+    .then((catalogue) => catalogue.details(hit, language))
+    .catch(() => null);
+  if (!details) return null;
+  const { maker, genres, coverUrl: source } = details;
+  return { maker: maker ?? '', genres, cover: { path: null, source } };
+}
+
 async function download(url: string): Promise<CoverFile> {
   return (await openCatalogue()).cover(url);
 }
@@ -42,6 +56,19 @@ export function downloadCover(journal: Journal, url: string): Promise<string | n
   return download(url)
     .then((file) => storeCover(journal, file))
     .catch(() => null);
+}
+
+/** Brings the maker and cover of a game that was added straight from a hit. It is whole without them. */
+export async function fetchDetails(
+  journal: Journal,
+  gameId: string,
+  hit: CatalogueHit,
+  language: CatalogueLanguage,
+): Promise<void> {
+  const facts = await detailsOf(hit, language);
+  if (!facts) return;
+  await fillInGame(journal, gameId, hit.id, facts);
+  await fetchCover(journal, gameId);
 }
 
 /** A cover that cannot be had now is asked for again when the game is next opened. */

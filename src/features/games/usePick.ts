@@ -2,12 +2,11 @@ import { useRef, useState } from 'react';
 import { withFound, type Facts, type GameForm } from '@/domain/games/gameForm';
 import { useT } from '@/i18n/useT';
 import { fillInGame } from '@/journal/games/covers';
-import { openCatalogue } from '@/platform/catalogue';
 import type { CatalogueHit } from '@/platform/catalogue/Catalogue';
 import { useCommand } from '../shell/useCommand';
 import { useJournal } from '../shell/useJournal';
 import type { Change } from '../shell/useKept';
-import { downloadCover } from './useCatalogue';
+import { detailsOf, downloadCover } from './useCatalogue';
 
 export interface Pick {
   pick(hit: CatalogueHit): Promise<void>;
@@ -42,12 +41,10 @@ export function usePick(gameId: string, change: Change<GameForm>): Pick {
       cover: { path: null, source: null },
     };
     change((form) => ({ ...withFound(form, known), title: hit.title, catalogueId: hit.id }));
-    const details = await openCatalogue()
-      .then((catalogue) => catalogue.details(hit, language))
-      .catch(() => null);
+    const details = await detailsOf(hit, language);
     if (!details) return setFailed(true);
-    const { maker, genres, coverUrl: source } = details;
-    await fill(hit, { maker: maker ?? '', genres, cover: { path: null, source } });
+    await fill(hit, details);
+    const { source } = details.cover;
     // Once the game is saved, its own screen fetches the cover.
     const path = source && !saved.current && (await downloadCover(journal, source));
     if (path) await fill(hit, { cover: { path, source } });

@@ -31,7 +31,7 @@ export function MoreScreen(): ReactNode {
             title={t.backup.section}
             detail={t.backup.due}
             lead={<Emblem name="backup" />}
-            onPress={() => go.to('settings')}
+            onPress={() => go.to('settings', { section: 'backup' })}
           />
         </Panel>
       )}

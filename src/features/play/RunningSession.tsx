@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { FORGOTTEN_MS, isRunning, measuredTiming, pausedMs } from '@/domain/sessions/timer';
-import { timeOfDayAt } from '@/domain/time/days';
 import { useT } from '@/i18n/useT';
 import type { ActiveTimer } from '@/journal/timer/storedTimer';
 import { pauseTimer, resumeTimer } from '@/journal/timer/timerCommands';
@@ -12,9 +11,10 @@ import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { GameCover } from '../games/GameCover';
 import { useCopyingPictures } from '../photos/useTakeIn';
+import { describeStart } from '../sessions/describe';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
-import { useJournal } from '../shell/useJournal';
+import { useJournal, useToday } from '../shell/useJournal';
 import { Stopwatch } from './Stopwatch';
 
 function ResumeButton({ timer }: { timer: ActiveTimer }): ReactNode {
@@ -42,7 +42,7 @@ function ResumeButton({ timer }: { timer: ActiveTimer }): ReactNode {
   const { title, text, fresh, same } = t.play.longPause;
   return (
     <>
-      <Button fill icon="play" label={t.play.resume} onPress={press} />
+      <Button fill look="primary" icon="play" label={t.play.resume} onPress={press} />
       {longPause !== null && (
         <Sheet centred title={title} onClose={() => setLongPause(null)}>
           <Text>{text(t.format.duration(longPause))}</Text>
@@ -62,12 +62,12 @@ export function RunningSession({ timer }: { timer: ActiveTimer }): ReactNode {
   const { clock } = useJournal();
   const { game } = timer;
   const running = isRunning(timer);
-  const { startedAt, utcOffset } = measuredTiming(timer, clock.now());
+  const start = describeStart(measuredTiming(timer, clock.now()), useToday(), t);
   return (
     <Panel look="timber">
       <Row
         title={game.title}
-        detail={t.play.since(t.format.time(timeOfDayAt(startedAt, utcOffset)))}
+        detail={t.play.since(start)}
         lead={<GameCover game={game} size={48} />}
         onPress={() => go.to('game', { id: game.id })}
       />
@@ -92,7 +92,7 @@ export function RunningSession({ timer }: { timer: ActiveTimer }): ReactNode {
         </Inline>
         <Button
           big
-          look="primary"
+          look={running ? 'primary' : 'plain'}
           icon="flag"
           label={t.play.finish}
           disabled={copying}

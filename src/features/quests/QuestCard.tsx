@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { questReward, questTemplates } from '@/domain/quests/quests';
 import { useT } from '@/i18n/useT';
-import { claimQuest, swapQuest, type Quest } from '@/journal/quests/quests';
-import { Button, IconButton } from '@/ui/Button';
+import { swapQuest, type Quest } from '@/journal/quests/quests';
+import { IconButton } from '@/ui/Button';
 import { Emblem, Icon } from '@/ui/Icon';
 import { Inline, Panel, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -34,12 +34,17 @@ export function QuestCard({ quest, maySwap }: { quest: Quest; maySwap: boolean }
             colour="muted"
           >{`${t.common.gold(questReward.gold)} · ${t.progress.xp(questReward.xp)}`}</Text>
         </Stack>
-        {claimed && <Icon name="check" colour="good" label={words.claimed} />}
+        {doneOn !== null && (
+          <Icon
+            name="check"
+            colour={ready ? 'amber' : 'good'}
+            label={ready ? t.common.done : words.claimed}
+          />
+        )}
         {maySwap && doneOn === null && (
           <IconButton icon="swap" colour="amber" label={words.swap} onPress={swap} />
         )}
       </Inline>
-      {ready && <Button look="primary" label={words.claim} onPress={() => run(claimQuest, slot)} />}
       {doneOn === null && (
         <Inline>
           <Stack fill>

@@ -9,14 +9,15 @@ import {
 import { dayParts } from '@/domain/time/days';
 import { periodRange } from '@/domain/time/periods';
 import { useT } from '@/i18n/useT';
-import { weekQuests } from '@/journal/quests/quests';
-import { claimSeason, listSeasons } from '@/journal/seasons/seasons';
+import { claimRewards, weekQuests } from '@/journal/quests/quests';
+import { listSeasons } from '@/journal/seasons/seasons';
 import { Button, IconButton } from '@/ui/Button';
 import { Inline, Panel, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
 import { PendingScreen, Screen } from '../shell/Screen';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
@@ -29,6 +30,7 @@ export function QuestsScreen(): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
+  const toast = useToast();
   const today = useToday();
   const quests = useRead(weekQuests);
   const seasons = useRead(listSeasons);
@@ -37,10 +39,19 @@ export function QuestsScreen(): ReactNode {
   const [season, ...past] = seasons;
   const level = seasonLevel(season.xp);
   const levelXp = Math.min(LEVEL_XP, season.xp - (level - 1) * LEVEL_XP);
-  const unclaimed = levelsFilled(season.xp) - season.claimedLevels;
+  const waiting =
+    levelsFilled(season.xp) > season.claimedLevels ||
+    quests.some(({ doneOn, claimed }) => doneOn !== null && !claimed);
+  const claim = async (): Promise<void> => {
+    const gold = (await run(claimRewards))?.value;
+    if (gold) toast({ emblem: 'coin', text: `+${t.common.gold(gold)}` });
+  };
   const share = (subject: string): void => go.to('share', { card: 'season', subject });
   return (
-    <Screen title={t.shell.more.quests}>
+    <Screen
+      title={t.shell.more.quests}
+      footer={waiting && <Button look="primary" label={t.progress.quests.claim} onPress={claim} />}
+    >
       <Section title={t.progress.quests.title}>
         {quests.map((quest) => (
           <QuestCard key={quest.slot} quest={quest} maySwap={!quests.some((it) => it.swapped)} />
@@ -77,13 +88,6 @@ export function QuestsScreen(): ReactNode {
             variant="small"
             colour="muted"
           >{`${words.lasts(t.format.day(periodRange('season', today).to))} ${words.how}`}</Text>
-          {unclaimed > 0 && (
-            <Button
-              look="primary"
-              label={words.claim(unclaimed)}
-              onPress={() => run(claimSeason)}
-            />
-          )}
         </Panel>
         <SeasonTrack season={season} />
         <Button label={t.shell.more.shop} onPress={() => go.to('shop')} />

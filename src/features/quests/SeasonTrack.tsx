@@ -70,5 +70,5 @@ export function SeasonTrack({ season }: { season: Season }): ReactNode {
 const styles = StyleSheet.create({
   step: { flex: 1, alignItems: 'center' },
   prize: { flex: 1.6 },
-  art: { height: 48, justifyContent: 'center' },
+  art: { height: 52, justifyContent: 'center' },
 });

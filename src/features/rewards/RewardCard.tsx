@@ -14,7 +14,7 @@ import { CreatureSprite } from '../creatures/CreatureSprite';
 import { useRead } from '../shell/useRead';
 import { describeTrophy, TrophyBadge } from '../trophies/TrophyBadge';
 
-const MOST_TROPHIES = 3;
+const MOST_TROPHIES = 2;
 
 function Line({ lead, text }: { lead: ReactNode; text: string }): ReactNode {
   return (
@@ -41,7 +41,6 @@ export function RewardCard({ rewards, close }: { rewards: Rewards; close: ReactN
     minutes > 0 ? t.format.duration(minutes * MINUTE) : null;
   const earned = gold.play + gold.fire;
   const names = trophies.slice(0, MOST_TROPHIES).map((trophy) => describeTrophy(trophy, t).name);
-  if (trophies.length > MOST_TROPHIES) names.push(words.more(trophies.length - MOST_TROPHIES));
   return (
     <Panel look="lit" role="status" testID="reward-moment" gap="xs">
       <Inline>
@@ -84,7 +83,10 @@ export function RewardCard({ rewards, close }: { rewards: Rewards; close: ReactN
         />
       ))}
       {trophies[0] && (
-        <Line lead={<TrophyBadge trophy={trophies[0]} scale={1} />} text={names.join(', ')} />
+        <Line
+          lead={<TrophyBadge trophy={trophies[0]} scale={1} />}
+          text={words.trophies(names, trophies.length - names.length)}
+        />
       )}
       {arrivals.map((id) => (
         <Line

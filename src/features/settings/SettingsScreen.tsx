@@ -3,6 +3,7 @@ import { useT } from '@/i18n/useT';
 import { Choice } from '@/ui/Chip';
 import { Section } from '@/ui/Section';
 import { BackupSettings } from '../backup/BackupSettings';
+import type { ScreenProps } from '../shell/routes';
 import { useSample } from '../shell/sample';
 import { Screen } from '../shell/Screen';
 import { WeatherSettings } from '../weather/WeatherSettings';
@@ -15,12 +16,14 @@ const languages = [
   { value: 'ru', label: 'Русский' },
 ] as const;
 
-export function SettingsScreen(): ReactNode {
+export function SettingsScreen({ route }: ScreenProps<'settings'>): ReactNode {
   const t = useT();
-  const sample = useSample().shown;
+  const backup = !useSample().shown && <BackupSettings />;
+  const backupFirst = route.params?.section === 'backup';
   const [, change] = useSettings();
   return (
     <Screen title={t.shell.more.settings}>
+      {backupFirst && backup}
       <Section title={t.shell.language}>
         <Choice
           bare
@@ -45,7 +48,7 @@ export function SettingsScreen(): ReactNode {
           detail={t.games.catalogue.settingHint}
         />
       </Section>
-      {!sample && <BackupSettings />}
+      {!backupFirst && backup}
     </Screen>
   );
 }

@@ -72,6 +72,7 @@ export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactN
   const share = useOnce(async () => card.current && run(shareCard, kind, card.current));
   // A card that is still being read would be captured blank.
   const drawn = useIsFetching() === 0 && subjects !== undefined;
+  const blank = kind !== 'profile' && subject === '';
   const Template = cards[kind];
   return (
     <Screen
@@ -81,7 +82,7 @@ export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactN
           look="primary"
           icon="share"
           label={t.common.share}
-          disabled={!drawn}
+          disabled={!drawn || blank}
           onPress={share}
         />
       }
@@ -116,10 +117,10 @@ export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactN
           onChange={(value) => setChosen({ kind, picked: value })}
         />
       )}
-      {kind === 'session' && (
+      {!blank && kind === 'session' && (
         <Toggle label={words.showNote} value={showNote} onChange={setShowNote} />
       )}
-      {(kind === 'session' || kind === 'rivalry') && (
+      {!blank && (kind === 'session' || kind === 'rivalry') && (
         <Toggle label={words.hideNames} value={hideNames} onChange={setHideNames} />
       )}
     </Screen>

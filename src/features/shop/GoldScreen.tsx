@@ -25,6 +25,7 @@ const emblems = {
 } as const;
 
 function subjectOf({ reason, subject }: LedgerLine, t: Dictionary): string | null {
+  if (reason === 'season') return t.tavern.creature.level(Number(subject));
   if (reason === 'quest') return t.progress.quests.names[subject as QuestId];
   return reason === 'purchase' ? t.shop.names[subject as CosmeticId] : subject;
 }

@@ -41,7 +41,7 @@ function WareTile({ ware, onPress }: { ware: Ware; onPress: () => void }): React
           <PixelArt grid={art} scale={Math.min(4, Math.floor(ART / Math.max(width, height)))} />
         </View>
       </Plinth>
-      <Text variant="small" align="center">
+      <Text variant="small" align="center" style={styles.name}>
         {t.shop.names[ware.id]}
       </Text>
       <Inline gap="xs" justify="center">
@@ -104,6 +104,7 @@ export function ShopScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'flex-start', paddingBottom: space.s },
+  name: { flexGrow: 1 },
+  tile: { flexGrow: 1, justifyContent: 'flex-start', paddingBottom: space.s },
   art: { height: ART, justifyContent: 'flex-end' },
 });

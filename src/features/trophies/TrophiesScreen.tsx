@@ -10,7 +10,7 @@ import {
   type LadderId,
 } from '@/domain/trophies/trophies';
 import { useT } from '@/i18n/useT';
-import { openCabinet, type Cabinet } from '@/journal/trophies/trophies';
+import { latestTrophies, openCabinet, type Cabinet } from '@/journal/trophies/trophies';
 import { Choice, optionsOf } from '@/ui/Chip';
 import { Inline, Panel, Stack } from '@/ui/layout';
 import { PixelArt } from '@/ui/PixelArt';
@@ -20,8 +20,9 @@ import { PendingScreen, Screen } from '../shell/Screen';
 import { useRead } from '../shell/useRead';
 import { LadderRow, nextRung, TrophyRow } from './TrophyRows';
 
-const views = ['near', ...shelves, 'secrets'] as const;
+const views = ['near', 'latest', ...shelves, 'secrets'] as const;
 const NEAREST = 6;
+const LATEST = 20;
 
 function nearest(cabinet: Cabinet): LadderId[] {
   return ladderIds
@@ -41,6 +42,7 @@ export function TrophiesScreen(): ReactNode {
   const [view, setView] = useState<(typeof views)[number]>('near');
   if (!cabinet) return <PendingScreen title={t.shell.more.trophies} record={cabinet} />;
   const won = allTrophies.filter(({ id }) => cabinet.earned[id]);
+  const latest = latestTrophies(cabinet.earned).slice(0, LATEST);
   const hidden = allTrophies.filter(
     (trophy) => 'secret' in trophy && !cabinet.earned[trophy.id],
   ).length;
@@ -67,7 +69,10 @@ export function TrophiesScreen(): ReactNode {
       <Choice
         bare
         label={words.shelf}
-        options={optionsOf(views, words.shelves)}
+        options={optionsOf(
+          views.filter((it) => it !== 'latest' || won.length > 0),
+          words.shelves,
+        )}
         value={view}
         onChange={setView}
       />
@@ -75,6 +80,8 @@ export function TrophiesScreen(): ReactNode {
         {shown.map((id) => (
           <LadderRow key={id} ladder={id} cabinet={cabinet} />
         ))}
+        {view === 'latest' &&
+          latest.map((trophy) => <TrophyRow key={trophy.id} trophy={trophy} cabinet={cabinet} />)}
         {view === 'secrets' &&
           won.map(
             (trophy) =>

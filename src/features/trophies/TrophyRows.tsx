@@ -75,7 +75,7 @@ export function LadderRow({ ladder, cabinet }: { ladder: LadderId; cabinet: Cabi
         title={name}
         detail={
           next
-            ? `${goal} · ${t.progress.outOf(progress, next.target)}`
+            ? `${goal} · ${t.progress.outOf(progress, next.target).replaceAll(' ', '\u00a0')}`
             : t.progress.trophies.complete
         }
         lead={<TrophyBadge trophy={won.at(-1) ?? shown} earned={won.length > 0} />}

@@ -1,5 +1,3 @@
-import { counted } from './format';
-
 export const games = {
   game: 'Game',
   empty: {
@@ -64,6 +62,7 @@ export const games = {
   averageScore: 'Average',
   chronicle: 'Chronicle',
   history: 'History',
+  searchHistory: 'Search its sessions',
   noSessions: 'No sessions yet. Start one, or log one that you have played.',
   noNotes: 'The notes of your sessions gather here in order, as a story.',
   moreActions: 'More actions',
@@ -73,7 +72,7 @@ export const games = {
   mergeQuestion: (gone: string, kept: string) =>
     `The sessions, photos and time of “${gone}” move to “${kept}”, and “${gone}” leaves the shelf. This cannot be undone.`,
   deleteTitle: 'Delete this game?',
-  deleteQuestion: (title: string, sessions: number, photos: number) =>
-    `“${title}” goes for good, with ${counted(sessions, 'session')} and ${counted(photos, 'photo')}. Food, gold, trophies and creatures stay.`,
+  deleteQuestion: (title: string, losses: string[]) =>
+    `“${title}” goes for good${losses.length > 0 ? `, with ${losses.join(' and ')}` : ''}. Food, gold, trophies and creatures stay.`,
   timerGoesToo: 'Its running timer is discarded too.',
 };

@@ -7,6 +7,12 @@ export const phone = {
     gold: 'A pause of five minutes earns gold.',
     take: 'Take a break',
     playOn: 'Keep playing',
+    forgotten: {
+      title: 'Still playing?',
+      text: (time: string) =>
+        `The timer has run for ${time}. If you stopped earlier, you can say when.`,
+      stopped: 'I have stopped',
+    },
     section: 'Breaks',
     setting: 'Break reminder',
     settingHint: 'Once a session, after 90 minutes without a pause. Breaks earn gold either way.',

@@ -17,7 +17,7 @@ export const play = {
   running: 'Playing',
   paused: 'Paused',
   unsaved: 'Not saved yet',
-  since: (time: string) => `Started at ${time}`,
+  since: (time: string) => `Started: ${time}`,
   pause: 'Pause',
   resume: 'Resume',
   finish: 'Finish',

@@ -15,7 +15,7 @@ export const progress = {
   xp: (xp: number) => `${format.number(xp)} XP`,
   quests: {
     title: 'This week',
-    hint: 'New ones come every Monday. Finished ones are claimed for you then.',
+    hint: 'New ones come every Monday, and you can swap one. Finished ones are claimed for you when the week ends.',
     claim: 'Claim',
     claimed: 'Claimed',
     swap: 'Swap this quest',
@@ -59,7 +59,6 @@ export const progress = {
     level: (level: number, levels: number) => `Level ${level} of ${levels}`,
     lasts: (day: string) => `Until ${day}. Whatever you earn is kept.`,
     rewardAt: (level: number, reward: string) => `Level ${level}: ${reward}`,
-    claim: (levels: number) => `Claim ${counted(levels, 'level')}`,
     past: 'Past seasons',
     gained: (xp: number) => `+${xp} season XP`,
     how: 'Season XP comes from the first three play days of a week, time played, notes, photos and quests.',
@@ -81,6 +80,7 @@ export const progress = {
     tiers: { bronze: 'Bronze', silver: 'Silver', gold: 'Gold', platinum: 'Platinum' },
     shelves: {
       near: 'Nearly there',
+      latest: 'Latest',
       play: 'Play',
       company: 'Company',
       journal: 'Journal',
@@ -99,6 +99,7 @@ export const progress = {
     food: (name: string, food: number) => `${name}: +${format.number(food, 1)} food`,
     others: (count: number) => `and ${counted(count, 'other')} ate too`,
     fire: 'doubled by the fire',
-    more: (count: number) => `and ${count} more`,
+    trophies: (names: string[], more: number) =>
+      `${names.length > 1 ? 'Trophies' : 'Trophy'}: “${names.join('”, “')}”${more > 0 ? ` and ${more} more` : ''}`,
   },
 };

@@ -1,5 +1,4 @@
 import type { Dictionary } from '../dictionary';
-import { counted } from './format';
 
 export const games: Dictionary['games'] = {
   game: 'Игра',
@@ -65,6 +64,7 @@ export const games: Dictionary['games'] = {
   averageScore: 'В среднем',
   chronicle: 'Летопись',
   history: 'История',
+  searchHistory: 'Искать в её сессиях',
   noSessions: 'Сессий пока нет. Начните новую или запишите прошлую.',
   noNotes: 'Заметки из сессий сложатся здесь в одну историю.',
   moreActions: 'Другие действия',
@@ -74,7 +74,7 @@ export const games: Dictionary['games'] = {
   mergeQuestion: (gone, kept) =>
     `Сессии, фото и время игры «${gone}» перейдут в «${kept}», а «${gone}» исчезнет с полки. Отменить это нельзя.`,
   deleteTitle: 'Удалить игру?',
-  deleteQuestion: (title, sessions, photos) =>
-    `Игра «${title}» исчезнет насовсем, а с ней ${counted(sessions, 'сессия', 'сессии', 'сессий')} и ${photos} фото. Еда, монеты, трофеи и существа останутся.`,
+  deleteQuestion: (title, losses) =>
+    `Игра «${title}» исчезнет насовсем${losses.length > 0 ? `, а с ней ${losses.join(' и ')}` : ''}. Еда, монеты, трофеи и существа останутся.`,
   timerGoesToo: 'Её запущенный таймер будет сброшен.',
 };

@@ -8,6 +8,11 @@ export const phone: Dictionary['phone'] = {
     gold: 'За паузу от пяти минут дают монеты.',
     take: 'Сделать перерыв',
     playOn: 'Играть дальше',
+    forgotten: {
+      title: 'Ещё играете?',
+      text: (time) => `Таймер идёт уже ${time}. Если игра закончилась раньше, укажите когда.`,
+      stopped: 'Уже не играю',
+    },
     section: 'Перерывы',
     setting: 'Напоминать о перерыве',
     settingHint:

@@ -18,7 +18,7 @@ export const progress: Dictionary['progress'] = {
   xp: (xp) => `${format.number(xp)} оп.`,
   quests: {
     title: 'Эта неделя',
-    hint: 'Новые задания приходят в понедельник. Награды за выполненные тогда начислятся сами.',
+    hint: 'Новые задания приходят в понедельник, одно можно заменить. В конце недели награды за выполненные начислятся сами.',
     claim: 'Забрать',
     claimed: 'Получено',
     swap: 'Заменить задание',
@@ -62,7 +62,6 @@ export const progress: Dictionary['progress'] = {
     level: (level, levels) => `Уровень ${level} из ${levels}`,
     lasts: (day) => `До ${day}. Всё заработанное останется с вами.`,
     rewardAt: (level, reward) => `Уровень ${level}: ${reward}`,
-    claim: (levels) => `Забрать ${counted(levels, 'награду', 'награды', 'наград')}`,
     past: 'Прошлые сезоны',
     gained: (xp) => `Опыт сезона: +${xp}`,
     how: 'Опыт сезона дают первые три игровых дня недели, время игры, заметки, фото и задания.',
@@ -84,6 +83,7 @@ export const progress: Dictionary['progress'] = {
     tiers: { bronze: 'Бронза', silver: 'Серебро', gold: 'Золото', platinum: 'Платина' },
     shelves: {
       near: 'Почти',
+      latest: 'Новые',
       play: 'Игра',
       company: 'Компания',
       journal: 'Дневник',
@@ -100,8 +100,9 @@ export const progress: Dictionary['progress'] = {
   moment: {
     title: 'Записано!',
     food: (name, food) => `${name}: +${format.number(food, 1)} еды`,
-    others: (count) => `и ещё ${counted(count, 'существо', 'существа', 'существ')}`,
+    others: (count) => `Досталось ещё ${counted(count, 'существу', 'существам', 'существам')}`,
     fire: 'удвоено у огня',
-    more: (count) => `и ещё ${count}`,
+    trophies: (names, more) =>
+      `${names.length > 1 ? 'Трофеи' : 'Трофей'}: «${names.join('», «')}»${more > 0 ? ` и ещё ${more}` : ''}`,
   },
 };

@@ -11,11 +11,11 @@ import {
   type QuestSlot,
 } from '@/domain/quests/quests';
 import { ranOver, type PlayedSession } from '@/domain/sessions/playedSession';
-import { addDays, calendarWeek, today, type Day } from '@/domain/time/days';
-import { pay } from '../gold/ledger';
+import { addDays, calendarWeek, daysBetween, today, type Day } from '@/domain/time/days';
+import { goldBalance, pay } from '../gold/ledger';
 import type { Journal, Reader, Tx } from '../journal';
 import { readMeasures } from '../measures/readMeasures';
-import { addSeasonXp } from '../seasons/seasons';
+import { addSeasonXp, claimLevels, listSeasons } from '../seasons/seasons';
 
 export type Quest = typeof quests.$inferSelect;
 
@@ -44,7 +44,8 @@ async function meansOf(reader: Reader): Promise<Means> {
       (select count(*) from players where not archived and id <> ${ME}),
       count(*) filter (where last <= ${monthAgo}), count(*) filter (where last is null)
     from shelf`);
-  return { games, kinds, genres, players, dustyGames, unplayedGames };
+  const daysLeft = 7 - daysBetween(thisMonday(reader), today(reader.clock));
+  return { daysLeft, games, kinds, genres, players, dustyGames, unplayedGames };
 }
 
 /** This week's quests, which are set if they have not been. */
@@ -103,10 +104,13 @@ async function claim(tx: Tx, quest: Quest): Promise<void> {
   await tx.db.update(quests).set({ claimed: true }).where(itself(quest));
 }
 
-export function claimQuest(journal: Journal, slot: QuestSlot): Promise<void> {
+/** Claims this week's finished quests and then the season's filled levels. Gives the gold. */
+export function claimRewards(journal: Journal): Promise<number> {
   return journal.write(async (tx) => {
-    const quest = (await weekQuests(tx)).find((it) => it.slot === slot);
-    if (quest) await claim(tx, quest);
+    const before = await goldBalance(tx);
+    for (const quest of await weekQuests(tx)) await claim(tx, quest);
+    await claimLevels(tx, (await listSeasons(tx))[0]);
+    return (await goldBalance(tx)) - before;
   });
 }
 

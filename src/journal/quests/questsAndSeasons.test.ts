@@ -10,7 +10,7 @@ import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
 import { goldBalance } from '../gold/ledger';
 import { addPlayer } from '../players/playerCommands';
-import { claimSeason, listSeasons } from '../seasons/seasons';
+import { listSeasons } from '../seasons/seasons';
 import { deleteSession } from '../sessions/deleteSession';
 import { newDraft } from '../sessions/newDraft';
 import { saveSession } from '../sessions/saveSession';
@@ -18,7 +18,7 @@ import { openEdit } from '../sessions/sessionDrafts';
 import { buyCosmetic } from '../shop/shopCommands';
 import { finishTimer, startTimer } from '../timer/timerCommands';
 import { upkeep } from '../upkeep';
-import { claimQuest, swapQuest, weekQuests } from './quests';
+import { claimRewards, swapQuest, weekQuests } from './quests';
 
 async function withShelf(now, zone?) {
   const journal = await testJournal({ now, zone });
@@ -48,6 +48,7 @@ test('there are 24 templates or more, and every journal has a feasible quest and
   await fc.assert(
     fc.property(
       fc.record({
+        daysLeft: fc.integer({ min: 1, max: 7 }),
         games: few,
         kinds: few,
         genres: few,
@@ -130,27 +131,47 @@ test("Sunday's timer moves the same quests, and pays for them, whether it is sav
   expect(late).toEqual(await savedAt('2026-03-15T23:55'));
 });
 
-test('one swap a week, a double tap claims once, and the rest is claimed when the week and season end', async () => {
-  const { journal, games } = await withShelf('2026-03-28T15:00');
-  expect([await swapQuest(journal, 'journal'), await swapQuest(journal, 'easy')]).toEqual([
-    true,
-    false,
-  ]);
-  for (const day of ['26', '27', '28'])
-    await logPlay(journal, games[day % 2], {
-      ...keen,
-      start: `2026-03-${day}T10:00`,
-      minutes: day === '28' ? 30 : 120,
-    });
-  const done = (await weekQuests(journal)).filter((it) => it.doneOn);
-  const before = await goldBalance(journal);
-  await Promise.all([claimQuest(journal, done[0].slot), claimQuest(journal, done[0].slot)]);
-  expect(await goldBalance(journal)).toBe(before + 30);
-  await travel(journal, '2026-04-01T09:00');
-  const [current, past] = await listSeasons(journal);
-  expect([current.xp, past.xp]).toEqual([0, 180 + 135 + 30 + 80 * done.length]);
-  expect(await goldBalance(journal)).toBe(before + 30 * done.length + 20 * levelsFilled(past.xp));
+test('a journal begun on a Sunday is not asked to play on two days', async () => {
+  const easyQuests = async (weekday) => {
+    const { journal } = await withShelf('2026-01-01T12:00');
+    const set = [];
+    for (let week = 0; week < 30; week++) {
+      await travel(journal, `${addDays('2026-01-04', 7 * week + weekday)}T12:00`);
+      set.push((await weekQuests(journal))[0].templateId);
+    }
+    return set;
+  };
+  expect(await easyQuests(6)).toContain('twoDays');
+  expect(await easyQuests(7)).not.toContain('twoDays');
 });
+
+test.each(['a double tap', 'the end of the week and season'])(
+  'one swap a week, and %s claims once',
+  async (claimer) => {
+    const { journal, games } = await withShelf('2026-03-28T15:00');
+    expect([await swapQuest(journal, 'journal'), await swapQuest(journal, 'easy')]).toEqual([
+      true,
+      false,
+    ]);
+    for (const day of ['26', '27', '28'])
+      await logPlay(journal, games[day % 2], {
+        ...keen,
+        start: `2026-03-${day}T10:00`,
+        minutes: day === '28' ? 30 : 120,
+      });
+    const done = (await weekQuests(journal)).filter((it) => it.doneOn);
+    const before = await goldBalance(journal);
+    if (claimer === 'a double tap') {
+      const paid = await Promise.all([claimRewards(journal), claimRewards(journal)]);
+      expect(paid).toEqual([(await goldBalance(journal)) - before, 0]);
+      expect(paid[0]).toBeGreaterThan(30 * done.length);
+    }
+    await travel(journal, '2026-04-01T09:00');
+    const [current, past] = await listSeasons(journal);
+    expect([current.xp, past.xp]).toEqual([0, 180 + 135 + 30 + 80 * done.length]);
+    expect(await goldBalance(journal)).toBe(before + 30 * done.length + 20 * levelsFilled(past.xp));
+  },
+);
 
 test('whatever happens, gold is its ledger and never negative, nothing pays twice, and nothing earned is lost', async () => {
   const step = fc.record({
@@ -180,10 +201,7 @@ test('whatever happens, gold is its ledger and never negative, nothing pays twic
             : act === 'edit' && some && (await openEdit(journal, some)).draft;
         if (draft) await twice(() => saveSession(journal, resized(draft)));
         if (act === 'delete' && some) await deleteSession(journal, some);
-        if (act === 'claim')
-          await twice(() =>
-            claimQuest(journal, questSlots[n % 3]).then(() => claimSeason(journal)),
-          );
+        if (act === 'claim') await twice(() => claimRewards(journal));
         if (act === 'buy') await twice(() => buyCosmetic(journal, cosmeticIds[n % 8]));
         if (act === 'jump') clock.pass((n - 120) * 60);
         if (act === 'fly') clock.flyTo(['Pacific/Kiritimati', 'Pacific/Honolulu'][n % 2]);
@@ -230,7 +248,7 @@ describe('a simulated year', () => {
         journal.clock.pass(minutes);
         await logPlay(journal, games[at % 2], { ...keen, minutes, ...(at % 2 && { seats }) });
       }
-      for (const slot of questSlots) await claimQuest(journal, slot);
+      await claimRewards(journal);
       if (levelsFilled((await listSeasons(journal))[0].xp) === 30)
         finishedInWeek ??= (week % 13) + 1;
     }

@@ -13,7 +13,7 @@ import {
 import { ranOver, type PlayedSession } from '@/domain/sessions/playedSession';
 import { calendarWeek, daysBetween, today, type Day } from '@/domain/time/days';
 import { pay } from '../gold/ledger';
-import type { Journal, Reader, Tx } from '../journal';
+import type { Reader, Tx } from '../journal';
 import { creditMinutes } from '../rewards/creditMinutes';
 import { grantCosmetic } from '../shop/grantCosmetic';
 
@@ -54,10 +54,9 @@ export async function earnSeasonXp(tx: Tx, session: PlayedSession): Promise<numb
   return xp;
 }
 
-async function claimLevels(tx: Tx, { firstDay, xp, claimedLevels }: Season): Promise<number> {
-  let gold = 0;
+export async function claimLevels(tx: Tx, { firstDay, xp, claimedLevels }: Season): Promise<void> {
   for (let level = claimedLevels + 1; level <= levelsFilled(xp); level++) {
-    gold += await pay(tx, {
+    await pay(tx, {
       key: `season:${firstDay}:${level}`,
       reason: 'season',
       amount: LEVEL_GOLD,
@@ -71,7 +70,6 @@ async function claimLevels(tx: Tx, { firstDay, xp, claimedLevels }: Season): Pro
     .update(seasons)
     .set({ claimedLevels: levelsFilled(xp) })
     .where(eq(seasons.firstDay, firstDay));
-  return gold;
 }
 
 /** The current season first, then those before it. */
@@ -84,11 +82,6 @@ export async function listSeasons({ db, clock }: Reader): Promise<[Season, ...Se
     claimedLevels: 0,
   };
   return [current, ...all.filter((it) => it.firstDay < firstDay)];
-}
-
-/** Claims every filled level of the current season, and gives the gold. */
-export function claimSeason(journal: Journal): Promise<number> {
-  return journal.write(async (tx) => claimLevels(tx, (await listSeasons(tx))[0]));
 }
 
 export async function claimPastSeasons(tx: Tx): Promise<void> {

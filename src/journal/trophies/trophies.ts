@@ -14,6 +14,15 @@ export async function earnedTrophies({ db }: Reader): Promise<Earned> {
   );
 }
 
+/** The earned trophies, the newest first. */
+export function latestTrophies(earned: Earned): Trophy[] {
+  const byId = new Map(allTrophies.map((trophy) => [trophy.id, trophy]));
+  return Object.entries(earned)
+    .reverse()
+    .sort(([, a = ''], [, b = '']) => Number(a < b) - Number(a > b))
+    .flatMap(([id]) => byId.get(id) ?? []);
+}
+
 async function award(
   tx: Tx,
   candidates: readonly Trophy[],

@@ -30,7 +30,9 @@ export function SessionCard({ subject, showNote, hideNames }: CardProps): ReactN
           .map((seat, at) => ({ ...seat, at }))
           .sort(
             (a, b) =>
-              Number(b.winner) - Number(a.winner) || better * ((b.score ?? 0) - (a.score ?? 0)),
+              Number(b.winner) - Number(a.winner) ||
+              Number(a.score === null) - Number(b.score === null) ||
+              better * ((b.score ?? 0) - (a.score ?? 0)),
           )
       : [];
   const size = ranked.length > 0 ? (note ? 96 : 144) : note ? 168 : 240;
@@ -52,7 +54,7 @@ export function SessionCard({ subject, showNote, hideNames }: CardProps): ReactN
       <Stack gap="none" style={{ paddingHorizontal: 20 }}>
         {ranked.slice(0, MOST_SEATS).map((seat) => (
           <Inline key={seat.at}>
-            <View style={{ width: 18 }}>
+            <View style={{ width: 24 }}>
               {seat.winner && <Icon name="crown" colour="amberDeep" scale={1.5} />}
             </View>
             <Inked variant="strong" ink="m" fill numberOfLines={1}>
