@@ -68,4 +68,13 @@ test('an old history with no lengths opens on all time, and is never shown as 0 
   await expect(page.getByTestId('year-page')).toHaveText(
     'Your year at play2Sessions1Games2Play days',
   );
+
+  await page.goto('/games');
+  await expect(page.getByTestId('game-row')).toContainText('2 sessions');
+  await page.goto('/share');
+  for (const card of ['Game', 'Week', 'Season', 'Year']) {
+    await period(card).click();
+    await expect(page.getByText(/\bGo$/)).toBeVisible();
+    await expect(page.getByText('0 min'), card).toBeHidden();
+  }
 });

@@ -28,9 +28,9 @@ function GameRow({ game }: { game: LibraryGame }): ReactNode {
   const go = useGo();
   const standing = (
     <Stack gap="xs" align="flex-end">
-      {game.totalMs > 0 && (
+      {(game.totalMs > 0 || game.sessions > 0) && (
         <Text variant="button" colour="amberLight">
-          {t.format.duration(game.totalMs)}
+          {game.totalMs > 0 ? t.format.duration(game.totalMs) : t.common.sessions(game.sessions)}
         </Text>
       )}
       <Rating rating={game.rating} />

@@ -28,6 +28,7 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
   const games = useRead(sharedGames, id) ?? [];
   const [editing, setEditing] = useState(false);
   if (!player) return <PendingScreen title={t.players.player} record={player} />;
+  const hasRecord = player.wins + player.losses + player.draws > 0;
   return (
     <Screen
       title={t.players.player}
@@ -53,14 +54,18 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
             value={t.format.number(player.sessions)}
             onPress={() => go.to('journal', { player: id })}
           />
-          <Figure
-            label={t.players.record}
-            value={t.players.recordOf(player.wins, player.losses, player.draws)}
-          />
+          {hasRecord && (
+            <Figure
+              label={t.players.record}
+              value={t.players.recordOf(player.wins, player.losses, player.draws)}
+            />
+          )}
         </Figures>
-        <Text variant="small" colour="muted">
-          {t.players.recordHint}
-        </Text>
+        {hasRecord && (
+          <Text variant="small" colour="muted">
+            {t.players.recordHint}
+          </Text>
+        )}
       </Stack>
       {games.length > 0 && (
         <Section title={t.players.sharedGames}>

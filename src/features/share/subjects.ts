@@ -9,6 +9,7 @@ import { gameChoices } from '@/journal/games/gameChoices';
 import type { Reader } from '@/journal/journal';
 import { listPlayers } from '@/journal/players/playerQueries';
 import { listSessions } from '@/journal/sessions/listSessions';
+import { lastPlayDay } from '@/journal/stats/timeStats';
 import { firstPlayDay } from '@/journal/stats/yearStats';
 import { earnedTrophies } from '@/journal/trophies/trophies';
 import { describeRange } from '../stats/view';
@@ -48,7 +49,9 @@ async function everySubject(
   const now: Day = today(reader.clock);
   if (isPeriod(kind)) {
     const first = (await firstPlayDay(reader)) ?? now;
-    return Array.from({ length: OFFERED.limit }, (_, back) => periodRange(kind, now, back))
+    const last = (await lastPlayDay(reader)) ?? now;
+    const latest = last < periodRange(kind, now).from ? last : now;
+    return Array.from({ length: OFFERED.limit }, (_, back) => periodRange(kind, latest, back))
       .filter(({ to }, back) => back === 0 || to >= first)
       .map((range) => ({ value: range.to, label: describeRange(kind, range, t, now) }));
   }

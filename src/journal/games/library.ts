@@ -18,10 +18,11 @@ export interface LibraryFilter {
 }
 
 export type LibraryGame = GameLabel &
-  Pick<Game, 'status' | 'platform' | 'rating'> & { totalMs: number };
+  Pick<Game, 'status' | 'platform' | 'rating'> & { totalMs: number; sessions: number };
 
+const ITS_SESSIONS = sql.raw('from sessions where game_id = games.id and left_out = 0');
 const totalMs = sql<number>`games.prior_minutes * ${MINUTE}
-  + (select total(active_ms) from sessions where game_id = games.id and left_out = 0)`;
+  + (select total(active_ms) ${ITS_SESSIONS})`;
 
 const orders: Record<(typeof librarySorts)[number], SQL> = {
   recent: recentFirst,
@@ -61,6 +62,7 @@ export function listGames(
       platform: games.platform,
       rating: games.rating,
       totalMs,
+      sessions: sql<number>`(select count(*) ${ITS_SESSIONS})`,
     })
     .from(games)
     .where(sql`games.rowid in ${onPage}`)

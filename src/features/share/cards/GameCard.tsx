@@ -9,6 +9,7 @@ import { Inline, Stack } from '@/ui/layout';
 import { GameCover } from '../../games/GameCover';
 import { useRead } from '../../shell/useRead';
 import { BlankCard, CARD, Card, CardFigures, Inked, plate, type CardProps } from '../Card';
+import { timeFigure } from './timeFigure';
 
 /** The front of a box. */
 export function GameCard({ subject }: CardProps): ReactNode {
@@ -18,7 +19,7 @@ export function GameCard({ subject }: CardProps): ReactNode {
   if (!game || !record) return game === null && <BlankCard />;
   const { rating } = game;
   const figures: [string, string][] = [
-    [t.format.duration(record.activeMs + game.priorMinutes * MINUTE), t.games.total],
+    ...timeFigure(record.activeMs + game.priorMinutes * MINUTE, t.games.total, t),
     [t.format.number(record.sessions), t.games.sessions],
   ];
   if (record.decided > 0) figures.push([t.format.number(record.wins), t.stats.outcomes.win]);

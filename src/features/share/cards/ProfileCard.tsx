@@ -14,6 +14,7 @@ import { CreatureSprite } from '../../creatures/CreatureSprite';
 import { useRead } from '../../shell/useRead';
 import { useProfile } from '../../stats/useProfile';
 import { Card, CardFigures, Inked } from '../Card';
+import { timeFigure } from './timeFigure';
 
 const STAR = { width: 328, height: 210, radius: 82 };
 const LABEL = 90;
@@ -84,7 +85,7 @@ export function ProfileCard(): ReactNode {
         ink="z"
         faint="9"
         figures={[
-          [t.format.duration(totals.activeMs), t.stats.played],
+          ...timeFigure(totals.activeMs, t.stats.played, t),
           [t.format.number(totals.sessions), t.stats.sessions],
           [String(Object.keys(trophies).length), t.shell.more.trophies],
         ]}

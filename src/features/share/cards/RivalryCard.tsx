@@ -9,6 +9,7 @@ import { PixelArt } from '@/ui/PixelArt';
 import { GameCover } from '../../games/GameCover';
 import { useRead } from '../../shell/useRead';
 import { BlankCard, Card, CardFigures, Inked, plate, type CardProps } from '../Card';
+import { timeFigure } from './timeFigure';
 
 /** Blue and red, split by a bolt. */
 const split: Grid = Array.from({ length: 45 }, (_, y) => {
@@ -69,7 +70,7 @@ export function RivalryCard({ subject, hideNames }: CardProps): ReactNode {
           ink="z"
           faint="i"
           figures={[
-            [t.format.duration(activeMs), t.players.together],
+            ...timeFigure(activeMs, t.players.together, t),
             [t.format.number(sessions), t.stats.sessions],
             [t.format.number(draws), t.stats.outcomes.draw],
           ]}

@@ -15,6 +15,7 @@ import { PixelArt } from '@/ui/PixelArt';
 import { useRead } from '../../shell/useRead';
 import { describeRange } from '../../stats/view';
 import { Card, CardFigures, Inked, type CardProps } from '../Card';
+import { timeFigure } from './timeFigure';
 
 const themes = {
   1: { ground: 'g', quiet: 'h', lit: 'U' },
@@ -74,7 +75,7 @@ export function SeasonCard({ subject }: CardProps): ReactNode {
         ink={lit}
         faint="w"
         figures={[
-          [t.format.duration(activeMs), t.stats.played],
+          ...timeFigure(activeMs, t.stats.played, t),
           [t.format.number(sessions), t.stats.sessions],
           [t.format.number(games.plays.length), t.stats.games],
         ]}

@@ -25,9 +25,10 @@ export function WeekCard({ subject }: CardProps): ReactNode {
   const days = useRead(playDays, range);
   const games = useRead(gameStats, range, 'hours')?.games;
   if (!days || !games) return null;
-  const bars = timeline(days, range, 'day').map(({ from, activeMs }) => ({
+  const total = sumOf(days);
+  const bars = timeline(days, range, 'day').map(({ from, activeMs, sessions }) => ({
     label: t.format.weekday(dayParts(from).weekday, 'short'),
-    value: activeMs,
+    value: total.activeMs > 0 ? activeMs : sessions,
   }));
   return (
     <Card ground="n" mark="f" backdrop={<PixelArt grid={planks} scale={6} />}>
@@ -54,7 +55,7 @@ export function WeekCard({ subject }: CardProps): ReactNode {
                 numberOfLines={1}
               >{`${game.sessions} × ${game.title}`}</Inked>
               <Inked variant="small" ink="k">
-                {t.format.duration(game.activeMs)}
+                {game.activeMs > 0 && t.format.duration(game.activeMs)}
               </Inked>
             </Inline>
           ))}
@@ -64,7 +65,9 @@ export function WeekCard({ subject }: CardProps): ReactNode {
               {t.stats.cards.total}
             </Inked>
             <Inked variant="heading" ink="b">
-              {t.format.duration(sumOf(days).activeMs)}
+              {total.activeMs > 0
+                ? t.format.duration(total.activeMs)
+                : t.common.sessions(total.sessions)}
             </Inked>
           </Inline>
           <Inked variant="label" ink="n" align="center">

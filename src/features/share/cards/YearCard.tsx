@@ -9,6 +9,7 @@ import { GameCover } from '../../games/GameCover';
 import { useRead } from '../../shell/useRead';
 import { monthBars } from '../../year/pages';
 import { Card, CardFigures, Inked, type CardProps } from '../Card';
+import { timeFigure } from './timeFigure';
 
 /** A bright poster with the year's podium. */
 export function YearCard({ subject }: CardProps): ReactNode {
@@ -55,7 +56,7 @@ export function YearCard({ subject }: CardProps): ReactNode {
         ink="q"
         faint="m"
         figures={[
-          [t.format.duration(review.activeMs), t.stats.played],
+          ...timeFigure(review.activeMs, t.stats.played, t),
           [t.format.number(review.sessions), t.stats.sessions],
           [t.format.number(plays.length), t.stats.games],
         ]}
