@@ -103,6 +103,11 @@ test('Start looks a new title up only when asked, and so does Edit', async ({ pa
   await button(page, /^Harbor Lights: Fog.*Started/).click();
   await expect(page.getByText('Video · 2022 · Gull Studio')).toBeVisible();
   await expect(page.getByText('Action · RPG')).toBeVisible();
+  await button(page, 'Playing').click();
+  await page.getByRole('radio', { name: 'Finished' }).click();
+  await page.getByRole('radio', { name: '0', exact: true }).click();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Finished Rated 0 of 10')).toBeVisible();
   await button(page, 'Edit').click();
   await field(page, 'Title').fill('Renamed');
   await passTime(page, { seconds: 2 });

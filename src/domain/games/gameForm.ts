@@ -36,6 +36,8 @@ export interface GameForm extends Facts {
   before?: GameForm;
 }
 
+export type Standing = Pick<GameForm, 'status' | 'rating'>;
+
 export function blankGameForm(gameId: string): GameForm {
   return {
     gameId,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { defaultRules, gameStatuses, modes, scorings } from '@/domain/games/game';
+import { defaultRules, modes, scorings } from '@/domain/games/game';
 import {
-  ratings,
   readTags,
   usualPlatforms,
   withOwn,
@@ -25,6 +24,7 @@ import { useTakeIn } from '../photos/useTakeIn';
 import type { Change } from '../shell/useKept';
 import { useRead } from '../shell/useRead';
 import { GameCover } from './GameCover';
+import { StandingFields } from './Standing';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -90,12 +90,6 @@ export function GameDetailFields({ form, change, releasedOn, errorOf }: Props): 
   const rules = defaultRules(form.kind);
   return (
     <>
-      <Choice
-        label={t.games.status}
-        options={optionsOf(gameStatuses, t.common.statuses)}
-        value={form.status}
-        onChange={(status) => change({ status })}
-      />
       <Stack gap="xs">
         <Field
           label={t.games.platform}
@@ -114,13 +108,7 @@ export function GameDetailFields({ form, change, releasedOn, errorOf }: Props): 
           />
         )}
       </Stack>
-      <Choice
-        label={t.sessions.rating}
-        options={optionsOf(ratings)}
-        value={form.rating}
-        onChange={(rating) => change({ rating })}
-        onClear={() => change({ rating: null })}
-      />
+      <StandingFields value={form} change={change} />
       <Field
         multiline
         label={t.sessions.stopNote}

@@ -19,7 +19,7 @@ import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
 import { GameCover } from './GameCover';
-import { Rating } from './Rating';
+import { StandingButton } from './Standing';
 
 const LATEST_PHOTOS = { offset: 0, limit: 3 };
 
@@ -83,12 +83,7 @@ export function GameSummary({ game }: { game: Game & { genres: Genre[] } }): Rea
           <Text variant="small" colour="muted">
             {joined([t.common.kinds[game.kind], game.platform, game.year, game.maker])}
           </Text>
-          <Inline wrap gap="m">
-            <Text variant="button" colour={game.status === 'playing' ? 'good' : 'amberLight'}>
-              {t.common.statuses[game.status]}
-            </Text>
-            <Rating rating={game.rating} />
-          </Inline>
+          <StandingButton game={game} />
         </Stack>
       </Inline>
       {labels !== '' && (

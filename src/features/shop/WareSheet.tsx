@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { cosmeticArt } from '@/art/cosmetics';
+import { artOnShow } from '@/art/cosmetics/onShow';
+import { layOutRoom } from '@/art/room/layout';
 import { stageOf } from '@/domain/creatures/growth';
 import { STARTER, type SpeciesId } from '@/domain/creatures/speciesIds';
-import { seasonRewardOf } from '@/domain/shop/shelf';
+import type { CosmeticId } from '@/domain/shop/cosmetics';
+import { seasonRewardOf, type RoomSlot } from '@/domain/shop/shelf';
 import { outlookOf } from '@/domain/weather/sky';
 import { useT } from '@/i18n/useT';
 import { listResidents } from '@/journal/creatures/residents';
@@ -11,30 +14,65 @@ import { buyCosmetic, placeCosmetic, removeCosmetic } from '@/journal/shop/shopC
 import { cosmeticsOnShow, type Ware } from '@/journal/shop/shopQueries';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
+import { frames } from '@/ui/frame';
+import { Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 import { Notice } from '@/ui/states';
+import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { CreatureSprite } from '../creatures/CreatureSprite';
 import { Plinth } from '../creatures/Plinth';
 import { useCommand } from '../shell/useCommand';
 import { useRead } from '../shell/useRead';
-import { TavernScene } from '../tavern/TavernScene';
+import { Room } from '../tavern/Room';
 
-/** The user's own room, with this one thing put in its place. */
-function RoomPreview({ ware }: { ware: Ware }): ReactNode {
+const SCALE = 4;
+/** In the room's pixels. It holds the widest rug and fits the narrowest phone. */
+const CLOSE_UP = { width: 68, height: 52 };
+const layout = layOutRoom({ width: 0, height: 0, headroom: 0, legroom: 10, residents: 0 });
+
+/** The edge of a view that is centred on a thing and stays inside the room. */
+function edge(at: number, size: number, view: number, room: number): number {
+  return Math.max(0, Math.min(room - view, Math.round(at + (size - view) / 2)));
+}
+
+/** A close view of the user's own room, with this one thing put in its place. */
+function RoomPreview({ id, slot }: { id: CosmeticId; slot: RoomSlot }): ReactNode {
   const t = useT();
   const onShow = useRead(cosmeticsOnShow);
-  const width = Math.min(useWindowDimensions().width, 520) - 40;
+  const pixel = PixelRatio.roundToNearestPixel(SCALE);
+  const place = layout.places[slot];
+  const left = -edge(place.x, place.width, CLOSE_UP.width, layout.width) * pixel;
+  const top = -edge(place.y, place.height, CLOSE_UP.height, layout.height) * pixel;
+  const present = onShow?.[slot] ?? id;
   return (
-    <View accessible role="img" aria-label={t.shop.preview} style={{ alignSelf: 'center' }}>
-      <TavernScene
-        width={width}
-        height={width}
-        residents={[]}
-        onShow={{ ...onShow, [ware.slot]: ware.id }}
-        outlook={outlookOf(null)}
-      />
-    </View>
+    <Stack align="center">
+      <View accessible role="img" aria-label={t.shop.preview} style={frames.timber}>
+        <View
+          style={{
+            width: CLOSE_UP.width * pixel,
+            height: CLOSE_UP.height * pixel,
+            overflow: 'hidden',
+          }}
+        >
+          <View style={{ left, top, width: layout.width * pixel }}>
+            <Room
+              layout={layout}
+              pixel={pixel}
+              decor={artOnShow({ ...onShow, [slot]: id })}
+              feet={[]}
+              doorOpen={false}
+              {...outlookOf(null)}
+            />
+          </View>
+        </View>
+      </View>
+      {present !== id && (
+        <Text variant="small" colour="muted" align="center">
+          {t.shop.replaces(t.shop.names[present])}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -73,9 +111,16 @@ export function WareSheet({
       </>
     ),
     owned: shown ? (
-      <Button label={t.shop.remove} onPress={() => run(removeCosmetic, id)} />
+      <Button
+        label={slot === 'hat' ? t.shop.takeOff : t.shop.remove}
+        onPress={() => run(removeCosmetic, id)}
+      />
     ) : (
-      <Button look="primary" label={t.shop.place} onPress={() => run(placeCosmetic, id, wearer)} />
+      <Button
+        look="primary"
+        label={slot === 'hat' ? t.shop.putOn : t.shop.place}
+        onPress={() => run(placeCosmetic, id, wearer)}
+      />
     ),
   }[status];
 
@@ -104,7 +149,7 @@ export function WareSheet({
           />
         </>
       ) : (
-        <RoomPreview ware={ware} />
+        <RoomPreview id={id} slot={slot} />
       )}
     </Sheet>
   );

@@ -20,6 +20,7 @@ export const games = {
   title: 'Title',
   kind: 'Kind',
   status: 'Status',
+  standing: 'Status and rating',
   platform: 'Platform',
   rated: (rating: number) => `Rated ${rating} of 10`,
   year: 'Year',

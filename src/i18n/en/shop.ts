@@ -24,6 +24,9 @@ export const shop = {
     `The reward for level ${level} of the season from ${months}. If you miss it, it is sold here when that season ends.`,
   place: 'Put on show',
   remove: 'Put away',
+  putOn: 'Put on',
+  takeOff: 'Take off',
+  replaces: (name: string) => `Takes the place of “${name}”, which stays yours.`,
   wearer: 'Who wears it',
   preview: 'Preview',
   names: {

@@ -22,6 +22,7 @@ export const games: Dictionary['games'] = {
   title: 'Название',
   kind: 'Вид',
   status: 'Статус',
+  standing: 'Статус и оценка',
   platform: 'Платформа',
   rated: (rating) => `Оценка ${rating} из 10`,
   year: 'Год',

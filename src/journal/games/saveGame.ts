@@ -13,6 +13,7 @@ import {
   type Facts,
   type GameForm,
   type GameFormProblem,
+  type Standing,
 } from '@/domain/games/gameForm';
 import type { Genre } from '@/domain/games/genres';
 import { fold, textOrNull } from '@/domain/text/fold';
@@ -121,6 +122,17 @@ export async function putGame(tx: Tx, form: GameForm): Promise<void> {
         .where(eq(games.id, id))
     : tx.db.insert(games).values({ ...row, id, createdAt: now }));
   await setLabels(tx, id, form.genres, readTags(form.tags, words.tags));
+}
+
+export function changeStanding(
+  journal: Journal,
+  gameId: string,
+  part: Partial<Standing>,
+): Promise<void> {
+  return journal.write(async (tx) => {
+    const form = await storedGameForm(tx, gameId);
+    if (form) await putGame(tx, { ...form, ...part });
+  });
 }
 
 /** Gives what is wrong with the form, and saves it when that is nothing. */
