@@ -54,7 +54,7 @@ export function TrophiesScreen(): ReactNode {
         <Text variant="display" colour="amberLight" align="center" testID="trophy-count">
           {t.progress.outOf(won.length, allTrophies.length)}
         </Text>
-        <Inline justify="space-around" gap="none" wrap>
+        <Inline justify="space-around" gap="s" wrap>
           {tiers.map((tier) => (
             <Stack key={tier} align="center" gap="none">
               <PixelArt grid={badgeGrid(tier, 'trophy')} scale={2} />
