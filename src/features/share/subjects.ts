@@ -1,4 +1,3 @@
-import { allTrophies } from '@/domain/trophies/trophies';
 import { today, type Day } from '@/domain/time/days';
 import { periodRange } from '@/domain/time/periods';
 import { ME } from '@/domain/players/player';
@@ -11,7 +10,7 @@ import { listPlayers } from '@/journal/players/playerQueries';
 import { listSessions } from '@/journal/sessions/listSessions';
 import { lastPlayDay } from '@/journal/stats/timeStats';
 import { firstPlayDay } from '@/journal/stats/yearStats';
-import { earnedTrophies } from '@/journal/trophies/trophies';
+import { earnedTrophies, latestTrophies } from '@/journal/trophies/trophies';
 import { describeRange } from '../stats/view';
 import { describeTrophy } from '../trophies/TrophyBadge';
 
@@ -75,16 +74,11 @@ async function everySubject(
       return (await listPlayers(reader))
         .filter(({ id }) => id !== ME)
         .map(({ id, name }) => ({ value: id, label: name }));
-    case 'trophy': {
-      const latest = Object.entries(await earnedTrophies(reader))
-        .reverse()
-        .sort(([, a = ''], [, b = '']) => Number(a < b) - Number(a > b));
-      return latest.flatMap(([value]) =>
-        allTrophies
-          .filter(({ id }) => id === value)
-          .map((trophy) => ({ value, label: describeTrophy(trophy, t).name })),
-      );
-    }
+    case 'trophy':
+      return latestTrophies(await earnedTrophies(reader)).map((trophy) => ({
+        value: trophy.id,
+        label: describeTrophy(trophy, t).name,
+      }));
     case 'profile':
       return [];
   }

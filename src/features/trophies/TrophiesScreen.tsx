@@ -68,6 +68,7 @@ export function TrophiesScreen(): ReactNode {
       </Panel>
       <Choice
         bare
+        scroll
         label={words.shelf}
         options={optionsOf(
           views.filter((it) => it !== 'latest' || won.length > 0),
