@@ -1,4 +1,5 @@
 import type { SqlDriver } from './driver';
+import { PARSED_ROWS } from './insertMany';
 import { formatVersion, migrations, reshape } from './migrate';
 
 const ROWS_A_PART = 2000;
@@ -67,7 +68,7 @@ async function fill(driver: SqlDriver, name: string, table: TableDump | undefine
   const columns = (await columnsOf(driver, name)).map((column) => column.name);
   if (table?.columns.join() !== columns.join()) throw new UnfitDumpError(name);
   // Names come from our own schema, never from the dump.
-  const insert = `insert into "${name}" select ${columns.map((_, at) => `value ->> ${at}`).join(', ')} from json_each(?)`;
+  const insert = `insert into "${name}" select ${columns.map((_, at) => `value ->> ${at}`).join(', ')} from ${PARSED_ROWS.join('?')}`;
   for (const part of table.parts) {
     await driver.query(insert, [part]).catch((error: unknown) => {
       throw /constraint|mismatch|malformed JSON/.test(String(error))

@@ -6,6 +6,15 @@ import type { Db } from './database';
 const ROWS_AT_ONCE = 2000;
 
 /**
+ * Goes around a JSON array of rows. Each is parsed once here, not once a column, which halves an
+ * insert. The offset keeps SQLite from folding this into the outer query.
+ */
+export const PARSED_ROWS = [
+  '(select jsonb(value) value from json_each(',
+  ') limit -1 offset 0)',
+] as const;
+
+/**
  * Inserts rows as JSON that SQLite takes apart itself. For thousands of rows that is many times
  * quicker than building and binding a statement for them.
  */
@@ -24,6 +33,8 @@ export async function insertMany<Table extends SQLiteTable>(
     });
   for (let from = 0; from < rows.length; from += ROWS_AT_ONCE) {
     const json = JSON.stringify(rows.slice(from, from + ROWS_AT_ONCE).map(cells));
-    await db.run(sql`insert into ${table} (${names}) select ${values} from json_each(${json})`);
+    await db.run(
+      sql`insert into ${table} (${names}) select ${values} from ${sql.raw(PARSED_ROWS[0])}${json}${sql.raw(PARSED_ROWS[1])}`,
+    );
   }
 }
