@@ -2,12 +2,14 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient, useQueryErrorResetBoundary, type Query } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { causeOf } from '@/features/shell/causeOf';
 import { Screen } from '@/features/shell/Screen';
 import { ScreenFocus, type Focus } from '@/features/shell/screenFocus';
 import { useGo } from '@/features/shell/useGo';
 import { useT } from '@/i18n/useT';
 import { Button } from '@/ui/Button';
+import { Collapsed } from '@/ui/List';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/Text';
 
@@ -34,6 +36,7 @@ const isDue = ({ state }: Query): boolean => state.isInvalidated || state.status
 /** Around every screen: a crash stays inside it, and it reads again what changed while it was covered. */
 export function ScreenGuard({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
+  const shown = useIsFocused();
   const client = useQueryClient();
   const { reset } = useQueryErrorResetBoundary();
   const focus = useMemo(
@@ -57,8 +60,8 @@ export function ScreenGuard({ children }: { children: ReactNode }): ReactNode {
   );
   return (
     <ScreenFocus value={focus}>
-      <ErrorBoundary FallbackComponent={Crashed} onReset={reset} resetKeys={[useIsFocused()]}>
-        {children}
+      <ErrorBoundary FallbackComponent={Crashed} onReset={reset} resetKeys={[shown]}>
+        <Collapsed value={Platform.OS === 'web' && !shown}>{children}</Collapsed>
       </ErrorBoundary>
     </ScreenFocus>
   );

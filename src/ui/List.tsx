@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 import { StyleSheet } from 'react-native';
 import { tabsDownwards } from '@/platform/keys';
 import { Divider } from './Row';
@@ -24,28 +25,36 @@ export interface ListProps<T> extends Omit<
   flush?: boolean;
 }
 
+/**
+ * True where everything measures zero, as in a browser's covered screen. A list that went on there
+ * would draw all of its rows and lose its place.
+ */
+export const Collapsed = createContext(false);
+
 /** A recycled list that asks for the next page as it nears the end. */
 export function List<T>({ pages, row, header, empty, flush, ...props }: ListProps<T>): ReactNode {
   return (
-    <FlashList
-      data={pages.items}
-      renderItem={({ item, index }) => <>{row(item, index)}</>}
-      ListHeaderComponent={<>{header}</>}
-      ListEmptyComponent={pages.items ? <>{empty}</> : <Loading />}
-      ItemSeparatorComponent={Divider}
-      onEndReached={pages.more}
-      onEndReachedThreshold={1}
-      drawDistance={250}
-      // By default the first screenful is drawn two rows at a time, with a layout after each two.
-      overrideProps={{ initialDrawBatchSize: 12 }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={flush ? undefined : styles.content}
-      tabIndex={0}
-      {...tabsDownwards}
-      {...props}
-    />
+    <Freeze freeze={use(Collapsed)}>
+      <FlashList
+        data={pages.items}
+        renderItem={({ item, index }) => <>{row(item, index)}</>}
+        ListHeaderComponent={<>{header}</>}
+        ListEmptyComponent={pages.items ? <>{empty}</> : <Loading />}
+        ItemSeparatorComponent={Divider}
+        onEndReached={pages.more}
+        onEndReachedThreshold={1}
+        drawDistance={250}
+        // By default the first screenful is drawn two rows at a time, with a layout after each two.
+        overrideProps={{ initialDrawBatchSize: 12 }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={flush ? undefined : styles.content}
+        tabIndex={0}
+        {...tabsDownwards}
+        {...props}
+      />
+    </Freeze>
   );
 }
 
