@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { levelOf } from '@/domain/creatures/food';
 import { stageOf } from '@/domain/creatures/growth';
 import { speciesIds, type SpeciesId } from '@/domain/creatures/speciesIds';
@@ -12,13 +12,16 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { Tiles } from '@/ui/Tiles';
 import { space } from '@/ui/tokens';
+import { useFirstDrawing } from '@/ui/useFirstDrawing';
 import { PendingScreen, Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
 import { CreatureSprite, Silhouette } from './CreatureSprite';
 import { Plinth } from './Plinth';
 
-function Cell({
+const FIRST_CELLS = 10;
+
+const Cell = memo(function Cell({
   id,
   resident,
   approach,
@@ -75,12 +78,13 @@ function Cell({
       )}
     </Tap>
   );
-}
+});
 
 export function BestiaryScreen(): ReactNode {
   const t = useT();
   const residents = useRead(listResidents);
   const coming = useRead(approaches);
+  const drawn = useFirstDrawing() ? FIRST_CELLS : speciesIds.length;
   if (!residents) return <PendingScreen title={t.shell.more.bestiary} record={residents} />;
   const here = residents.map(({ speciesId }) => speciesId);
   return (
@@ -89,9 +93,11 @@ export function BestiaryScreen(): ReactNode {
         {t.tavern.bestiary.count(here.length, speciesIds.length)}
       </Text>
       <Tiles least={140}>
-        {[...here, ...speciesIds.filter((id) => !here.includes(id))].map((id, index) => (
-          <Cell key={id} id={id} resident={residents[index]} approach={coming?.[id]} />
-        ))}
+        {[...here, ...speciesIds.filter((id) => !here.includes(id))]
+          .slice(0, drawn)
+          .map((id, index) => (
+            <Cell key={id} id={id} resident={residents[index]} approach={coming?.[id]} />
+          ))}
       </Tiles>
     </Screen>
   );

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { speciesIds, type SpeciesId } from '@/domain/creatures/speciesIds';
 import { useT } from '@/i18n/useT';
-import { foodHistory, getResident } from '@/journal/creatures/residents';
+import { foodHistory, getResident, listResidents } from '@/journal/creatures/residents';
+import { cosmeticsOnShow } from '@/journal/shop/shopQueries';
 import { List } from '@/ui/List';
 import { EmptyState } from '@/ui/states';
 import { ShareButton } from '../share/ShareButton';
 import type { ScreenProps } from '../shell/routes';
 import { PendingScreen, Screen } from '../shell/Screen';
-import { usePages, useRead } from '../shell/useRead';
+import { usePages, useRead, useReadAhead } from '../shell/useRead';
 import { CreatureProfile } from './CreatureProfile';
 import { Silhouette } from './CreatureSprite';
 import { MealRow } from './MealRow';
@@ -35,6 +36,8 @@ export function CreatureScreen({ route }: ScreenProps<'creature'>): ReactNode {
   const { id } = route.params;
   const resident = useRead(getResident, id);
   const meals = usePages(foodHistory, id);
+  useReadAhead(listResidents);
+  useReadAhead(cosmeticsOnShow);
   if (!speciesIds.includes(id))
     return <PendingScreen title={t.shell.more.bestiary} record={null} />;
   if (resident === undefined) return <PendingScreen title="" record={undefined} />;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { MINUTE } from '@/domain/time/clock';
 import { useT } from '@/i18n/useT';
 import type { EatenMeal } from '@/journal/creatures/residents';
@@ -8,7 +8,7 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useToday } from '../shell/useJournal';
 
-export function MealRow({ meal }: { meal: EatenMeal }): ReactNode {
+export const MealRow = memo(function MealRow({ meal }: { meal: EatenMeal }): ReactNode {
   const t = useT();
   const today = useToday();
   const words = t.tavern.meal;
@@ -32,4 +32,4 @@ export function MealRow({ meal }: { meal: EatenMeal }): ReactNode {
       }
     />
   );
-}
+});

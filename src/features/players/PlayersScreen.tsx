@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
 import { listCompanions, type Companion } from '@/journal/players/company';
 import { Avatar } from '@/ui/Avatar';
@@ -18,7 +18,11 @@ import { PlayerSheet } from './PlayerSheet';
 
 const hasRecord = ({ wins, losses, draws }: Companion): boolean => wins + losses + draws > 0;
 
-function CompanionRow({ companion }: { companion: Companion }): ReactNode {
+const CompanionRow = memo(function CompanionRow({
+  companion,
+}: {
+  companion: Companion;
+}): ReactNode {
   const t = useT();
   const go = useGo();
   const { id, name, colour, archived, sessions, wins, losses, draws } = companion;
@@ -39,7 +43,7 @@ function CompanionRow({ companion }: { companion: Companion }): ReactNode {
       onPress={() => go.to('player', { id })}
     />
   );
-}
+});
 
 export function PlayersScreen(): ReactNode {
   const t = useT();

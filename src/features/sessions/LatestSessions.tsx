@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
-import { listSessions } from '@/journal/sessions/listSessions';
+import type { Reader } from '@/journal/journal';
+import { listSessions, type SessionSummary } from '@/journal/sessions/listSessions';
 import type { SessionFilter } from '@/journal/sessions/sessionFilter';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/layout';
@@ -10,13 +11,15 @@ import { useGo } from '../shell/useGo';
 import { useRead } from '../shell/useRead';
 import { SessionRow } from './SessionRow';
 
-const FEW = { offset: 0, limit: 3 };
+export function latestSessions(reader: Reader, filter: SessionFilter): Promise<SessionSummary[]> {
+  return listSessions(reader, filter, { offset: 0, limit: 3 });
+}
 
 /** The last few sessions that match, and the way to the rest. Nothing when there are none. */
 export function LatestSessions({ filter }: { filter: SessionFilter }): ReactNode {
   const t = useT();
   const go = useGo();
-  const sessions = useRead(listSessions, filter, FEW);
+  const sessions = useRead(latestSessions, filter);
   if (!useScreenFocus() || !sessions?.length) return null;
   return (
     <Section

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '@/i18n/useT';
 import type { SessionSummary } from '@/journal/sessions/listSessions';
@@ -54,7 +54,10 @@ function Words({ session: { excerpt, note } }: SessionRowProps): ReactNode {
   );
 }
 
-export function SessionRow({ session, withinGame }: SessionRowProps): ReactNode {
+export const SessionRow = memo(function SessionRow({
+  session,
+  withinGame,
+}: SessionRowProps): ReactNode {
   const t = useT();
   const go = useGo();
   const { id, game, activeMs, company, leftOut } = session;
@@ -100,7 +103,7 @@ export function SessionRow({ session, withinGame }: SessionRowProps): ReactNode 
       </Stack>
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m, paddingVertical: space.s },

@@ -38,6 +38,12 @@ export function useRead<Args extends unknown[], T>(
   }).data;
 }
 
+/** Starts a read that a part of the screen will make, so that the screen is drawn once and whole. */
+export const useReadAhead: <Args extends unknown[]>(
+  query: Query<Args, unknown>,
+  ...args: Args
+) => void = useRead;
+
 /** Read once as the component mounts, never from the cache: for what a form starts from. */
 export function useReadOnce<Args extends unknown[], T>(
   query: Query<Args, T>,

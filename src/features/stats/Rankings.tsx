@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Tally } from '@/domain/stats/timeline';
 import { useT } from '@/i18n/useT';
 import { gameStats, hIndex, type Ranking } from '@/journal/stats/gameStats';
@@ -23,6 +24,9 @@ interface Ranked extends Tally {
   lead?: ReactNode;
   open: () => void;
 }
+
+/** Holds a part's place while it is read, or the list would go on to read every part below. */
+const unread = <View style={{ height: 320 }} />;
 
 function Top({ title, rows, by }: { title: string; rows: Ranked[]; by: Ranking }): ReactNode {
   const t = useT();
@@ -52,7 +56,8 @@ function Top({ title, rows, by }: { title: string; rows: Ranked[]; by: Ranking }
 
 export function TopGames({ scope, by, open }: StatsView): ReactNode {
   const t = useT();
-  const games = useRead(gameStats, scope, by)?.games ?? [];
+  const games = useRead(gameStats, scope, by)?.games;
+  if (!games) return unread;
   return (
     <Top
       title={t.stats.topGames}
@@ -70,7 +75,7 @@ export function TopGames({ scope, by, open }: StatsView): ReactNode {
 export function Tastes({ scope, by, open }: StatsView): ReactNode {
   const t = useT();
   const stats = useRead(gameStats, scope, by);
-  if (!stats) return null;
+  if (!stats) return unread;
   const index = hIndex(stats.plays);
   return (
     <>
@@ -118,10 +123,12 @@ export function Tastes({ scope, by, open }: StatsView): ReactNode {
 }
 
 export function Company({ scope, open }: StatsView): ReactNode {
-  const mates = useRead(tableMates, scope) ?? [];
+  const t = useT();
+  const mates = useRead(tableMates, scope);
+  if (!mates) return unread;
   return (
     <Top
-      title={useT().stats.company}
+      title={t.stats.company}
       by="plays"
       rows={mates.map((mate) => ({
         ...mate,
@@ -135,7 +142,7 @@ export function Company({ scope, open }: StatsView): ReactNode {
 export function Outcomes({ scope, open }: StatsView): ReactNode {
   const t = useT();
   const counts = useRead(results, scope);
-  if (!counts) return null;
+  if (!counts) return unread;
   return (
     <>
       {counts.win + counts.loss + counts.draw > 0 && (

@@ -94,6 +94,7 @@ export function Calendar({ period, scope, by, open, days }: Props): ReactNode {
       lines={lines}
       pickable
       height={26 + (wall ? weeks * WALL_CELL : 7 * CELL)}
+      shownUpTo={(daysBetween(from, shown.at(-1)?.day ?? from) / 7 + 2) / weeks}
       minWidth={wall ? 0 : 32 + weeks * CELL}
     />
   );

@@ -1,5 +1,5 @@
 import type { EChartsCoreOption } from 'echarts/core';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useT } from '@/i18n/useT';
 import { IconButton } from '@/ui/Button';
@@ -9,6 +9,7 @@ import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { useColumnWidth } from '@/ui/useColumnWidth';
 import { later } from '../../shell/later';
+import type { Scroller } from '../../shell/Screen';
 
 export const EChart = later(async () => (await import('./EChart')).EChart);
 
@@ -29,6 +30,8 @@ export interface ChartProps {
   height?: number;
   /** Past the screen's width it scrolls sideways. */
   minWidth?: number;
+  /** How far along it, from 0 to 1, the part that is shown first ends. */
+  shownUpTo?: number;
   children?: ReactNode;
 }
 
@@ -40,6 +43,7 @@ export function Chart({
   pickable,
   height = 170,
   minWidth = 0,
+  shownUpTo = 0,
   children,
 }: ChartProps): ReactNode {
   const t = useT();
@@ -50,6 +54,10 @@ export function Chart({
     go?.();
   };
   const width = Math.max(room, minWidth);
+  const scroller = useRef<Scroller>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, shownUpTo * width - room), animated: false });
+  }, [shownUpTo, width, room]);
   const drawing = (
     <View accessible role="img" aria-label={title} testID="chart" style={{ width, height }}>
       <EChart
@@ -74,7 +82,7 @@ export function Chart({
     >
       <View onLayout={measure}>
         {minWidth > room ? (
-          <ScrollView horizontal tabIndex={0}>
+          <ScrollView ref={scroller} horizontal tabIndex={0}>
             {drawing}
           </ScrollView>
         ) : (
