@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  LEVEL_XP,
-  levelsFilled,
-  quarterOf,
-  SEASON_LEVELS,
-  seasonLevel,
-} from '@/domain/seasons/season';
+import { LEVEL_XP, quarterOf, SEASON_LEVELS, seasonLevel } from '@/domain/seasons/season';
 import { dayParts } from '@/domain/time/days';
 import { periodRange } from '@/domain/time/periods';
 import { useT } from '@/i18n/useT';
-import { claimRewards, weekQuests } from '@/journal/quests/quests';
+import { claimRewards, rewardsWaiting, weekQuests } from '@/journal/quests/quests';
 import { listSeasons } from '@/journal/seasons/seasons';
 import { Button, IconButton } from '@/ui/Button';
 import { Inline, Panel, Stack } from '@/ui/layout';
@@ -33,15 +27,13 @@ export function QuestsScreen(): ReactNode {
   const toast = useToast();
   const today = useToday();
   const quests = useRead(weekQuests);
+  const waiting = useRead(rewardsWaiting);
   const seasons = useRead(listSeasons);
   if (!quests || !seasons) return <PendingScreen title={t.shell.more.quests} record={undefined} />;
   const words = t.progress.season;
   const [season, ...past] = seasons;
   const level = seasonLevel(season.xp);
   const levelXp = Math.min(LEVEL_XP, season.xp - (level - 1) * LEVEL_XP);
-  const waiting =
-    levelsFilled(season.xp) > season.claimedLevels ||
-    quests.some(({ doneOn, claimed }) => doneOn !== null && !claimed);
   const claim = async (): Promise<void> => {
     const gold = (await run(claimRewards))?.value;
     if (gold) toast({ emblem: 'coin', text: `+${t.common.gold(gold)}` });

@@ -10,6 +10,7 @@ import {
   type Means,
   type QuestSlot,
 } from '@/domain/quests/quests';
+import { levelsFilled } from '@/domain/seasons/season';
 import { ranOver, type PlayedSession } from '@/domain/sessions/playedSession';
 import { addDays, calendarWeek, daysBetween, today, type Day } from '@/domain/time/days';
 import { goldBalance, pay } from '../gold/ledger';
@@ -102,6 +103,14 @@ async function claim(tx: Tx, quest: Quest): Promise<void> {
   });
   await addSeasonXp(tx, doneOn, questReward.xp);
   await tx.db.update(quests).set({ claimed: true }).where(itself(quest));
+}
+
+export async function rewardsWaiting(reader: Reader): Promise<boolean> {
+  const [week, [season]] = await Promise.all([weekQuests(reader), listSeasons(reader)]);
+  return (
+    levelsFilled(season.xp) > season.claimedLevels ||
+    week.some(({ doneOn, claimed }) => doneOn !== null && !claimed)
+  );
 }
 
 /** Claims this week's finished quests and then the season's filled levels. Gives the gold. */

@@ -18,7 +18,7 @@ import { openEdit } from '../sessions/sessionDrafts';
 import { buyCosmetic } from '../shop/shopCommands';
 import { finishTimer, startTimer } from '../timer/timerCommands';
 import { upkeep } from '../upkeep';
-import { claimRewards, swapQuest, weekQuests } from './quests';
+import { claimRewards, rewardsWaiting, swapQuest, weekQuests } from './quests';
 
 async function withShelf(now, zone?) {
   const journal = await testJournal({ now, zone });
@@ -162,8 +162,10 @@ test.each(['a double tap', 'the end of the week and season'])(
     const done = (await weekQuests(journal)).filter((it) => it.doneOn);
     const before = await goldBalance(journal);
     if (claimer === 'a double tap') {
+      expect(await rewardsWaiting(journal)).toBe(true);
       const paid = await Promise.all([claimRewards(journal), claimRewards(journal)]);
       expect(paid).toEqual([(await goldBalance(journal)) - before, 0]);
+      expect(await rewardsWaiting(journal)).toBe(false);
       expect(paid[0]).toBeGreaterThan(30 * done.length);
     }
     await travel(journal, '2026-04-01T09:00');
