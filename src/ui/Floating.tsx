@@ -19,6 +19,7 @@ export function Floating({ above = 68, atTop, children }: FloatingProps): ReactN
     >
       <ScrollView
         alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.card}
       >

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { described } from './described';
 import { frame } from './frame';
 import { Icon } from './Icon';
 import { Inline, Stack } from './layout';
@@ -33,15 +34,17 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const { cramped } = useTextRoom();
-  const details = (
-    <>
+  const id = useId();
+  const byTitle = spoken === title;
+  const details = Boolean(detail || children) && (
+    <Stack gap="none" fill={cramped} {...(byTitle && { id, 'aria-hidden': true })}>
       {Boolean(detail) && (
         <Text variant="small" colour="muted">
           {detail}
         </Text>
       )}
       {children}
-    </>
+    </Stack>
   );
   const content = cramped ? (
     <Inline style={[styles.row, styles.wrapped]}>
@@ -49,11 +52,7 @@ export function Row({
       <Text variant="strong" style={styles.title}>
         {title}
       </Text>
-      {Boolean(detail || children) && (
-        <Stack gap="none" fill>
-          {details}
-        </Stack>
-      )}
+      {details}
       {trail}
     </Inline>
   ) : (
@@ -69,7 +68,12 @@ export function Row({
     </Inline>
   );
   return onPress ? (
-    <Tap {...props} label={spoken ?? null} onPress={onPress}>
+    <Tap
+      {...props}
+      label={spoken ?? null}
+      {...(byTitle && described({ title, detail, detailsId: id }))}
+      onPress={onPress}
+    >
       {content}
     </Tap>
   ) : (
@@ -109,7 +113,7 @@ export function Toggle({ label, value, onChange, ...row }: ToggleProps): ReactNo
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 6 },
   wrapped: { rowGap: 0, alignContent: 'center' },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexBasis: '66%' },
   divider: { height: sizes.pixel, backgroundColor: colours.panel },
   track: {
     ...frame({ fill: colours.sunken, edge: colours.lineStrong }),

@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { spaceBarPresses } from '@/platform/keys';
+import { keyPresses } from '@/platform/keys';
 import { sizes } from './tokens';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -30,7 +30,7 @@ export function Tap({
   return (
     <Pressable
       {...props}
-      {...(role !== 'button' && !disabled && spaceBarPresses(press))}
+      {...(role !== 'button' && !disabled && keyPresses(press))}
       role={role}
       aria-label={label ?? undefined}
       disabled={disabled}

@@ -24,7 +24,7 @@ export function useTextRoom(): Room {
   return use(RoomContext);
 }
 
-/** Around the app. It watches the window once for every text and row. */
+/** Around the app and each sheet. It watches the window once for every text and row. */
 export function TextRoom({ children }: { children: ReactNode }): ReactNode {
   const line = useWindowDimensions().width / useTextScale();
   return (

@@ -12,7 +12,7 @@ export function mostGrowth(fontSize: number): number {
 }
 
 /** A text's size as the browser's own setting asks, up to `most` times. A phone enlarges text itself. */
-export function enlarged({ fontSize, lineHeight }: TextStyle, most = MOST): TextStyle | null {
+export function enlarged({ fontSize, lineHeight }: TextStyle, most: number): TextStyle | null {
   const scale = Math.min(pageTextScale, most);
   if (scale <= 1) return null;
   return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };

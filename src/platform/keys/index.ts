@@ -1,5 +1,5 @@
-/** Props that let the space bar press a control. Phones do that by themselves. */
-export const spaceBarPresses: (press: () => void) => object = () => ({});
+/** Props that let a key press a control that is not a button. Phones do that by themselves. */
+export const keyPresses: (press: () => void) => object = () => ({});
 
 /** Props for a group in which the left and right arrows lead from one control to the next. */
 export const arrowsMoveFocus: object = {};

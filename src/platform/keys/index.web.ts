@@ -7,7 +7,7 @@ type KeyEvent = ReactKeyboardEvent<HTMLElement>;
  * react-native-web answers the space bar on buttons only, not on radios, tabs or switches. On a
  * link it leaves Enter to the browser, which ignores one that has no address.
  */
-export function spaceBarPresses(press: () => void): object {
+export function keyPresses(press: () => void): object {
   return {
     onKeyDown: (event: KeyEvent): void => {
       if (event.key !== (event.currentTarget.role === 'link' ? 'Enter' : ' ')) return;
