@@ -1,117 +1,100 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { STARTER } from '@/domain/creatures/speciesIds';
-import { links } from '@/features/shell/routes';
-import { expect, setClock, test } from './support';
+import type { Dictionary } from '@/i18n/dictionary';
+import * as en from '@/i18n/en';
+import * as ru from '@/i18n/ru';
+import { expect, test } from './support';
 import { press, visit } from './support/controls';
+import {
+  inaccessible,
+  notRussian,
+  outOfReach,
+  settled,
+  squeezed,
+  tooSmall,
+  type Check,
+} from './support/faults';
+import { Walk } from './support/walk';
 
-test.use({ locale: 'ru-RU', viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
+test.use({ reducedMotion: 'reduce' });
+test.slow();
 
-/** Names that are written in Latin letters in Russian too. */
-const NAMES =
-  /Game Session Diary|English|BG Stats|BoardGameGeek|HowLongToBeat|Playnite|Grouvee|Markdown|Android|iOS|Steam Deck|Xbox Series|PlayStation|Switch|Wikidata|Wikipedia|Wikimedia Commons|GeoNames|Deutscher Wetterdienst|Open-Meteo|Press Start 2P|Tiny5|SIL OFL|\b(CSV|MIT|RPG|PC)\b/g;
-
-async function idBehind(page: Page, list: string, row: string) {
-  await visit(page, list);
-  await page.getByTestId(row).filter({ visible: true }).first().click();
-  await page.waitForURL(`${list}/*`);
-  return new URL(page.url()).pathname.split('/').at(-1)!;
-}
-
-/** All that is shown or spoken, and whatever sticks out at the side without a scroller to hold it. */
-function inspect(page: Page) {
-  return page.evaluate(() => {
-    const shown = [...document.querySelectorAll<HTMLElement>('#root *')].filter((it) =>
-      it.checkVisibility(),
-    );
-    const text = shown.flatMap((it) => [
-      ...[...it.childNodes].map((node) => (node instanceof Text ? node.data : '')),
-      it.ariaLabel ?? '',
-      it.getAttribute('placeholder') ?? '',
-    ]);
-    const scrolls = (it: Element | null): boolean =>
-      it !== null &&
-      (/auto|scroll/.test(getComputedStyle(it).overflowX) || scrolls(it.parentElement));
-    const overflowing = shown
-      .filter(
-        (it) =>
-          it.matches('[dir], button, input, [role=radio]') &&
-          it.getBoundingClientRect().right > innerWidth + 1 &&
-          !scrolls(it),
-      )
-      .map((it) => it.ariaLabel ?? it.textContent);
-    return { text: text.join('\n'), overflowing };
+function checking(page: Page, t: Dictionary, checks: Check[]) {
+  const faults = new Set<string>();
+  const walk = new Walk(page, t, async (place) => {
+    await settled(page);
+    for (const check of checks)
+      for (const fault of await check(page)) faults.add(`${place}. ${fault}`);
   });
+  return { walk, faults };
 }
 
-async function faultsOn(page: Page) {
-  await expect(page.getByRole('heading', { level: 1 }).filter({ visible: true })).toHaveCount(1);
-  let seen = await inspect(page);
-  await expect(async () => {
-    const before = seen;
-    seen = await inspect(page);
-    expect(seen).toEqual(before);
-    await expect(page.locator('[aria-busy=true]').filter({ visible: true })).toHaveCount(0, {
-      timeout: 1,
+test.describe('in Russian at 320 wide', () => {
+  test.use({ locale: 'ru-RU', viewport: { width: 320, height: 640 } });
+  const all = [inaccessible, notRussian, outOfReach, squeezed, tooSmall];
+
+  test('every link and sheet is translated, within the screen, accessible and private', async ({
+    page,
+    baseURL,
+  }) => {
+    const outside: string[] = [];
+    page.on('request', (request) => {
+      if (/^http/.test(request.url()) && !request.url().startsWith(baseURL!))
+        outside.push(request.url());
     });
-  }).toPass({ intervals: [150] });
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  seen = await inspect(page);
-  return [
-    ...new Set(
-      seen.text
-        .replace(NAMES, '')
-        .match(/[A-Za-z]{3,}[\w .]*/g)
-        ?.map((words) => `Not Russian: ${words}`),
-    ),
-    ...seen.overflowing.map((text) => `Sticks out: ${text}`),
-    ...violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(
-        ({ id, nodes }) =>
-          `${id}: ${nodes[0]?.html.replace(/ (class|style)=".*?"/g, '').slice(0, 200)}`,
-      ),
-  ];
-}
-
-test('every link, in Russian at 320 wide: translated, within the screen, accessible and private', async ({
-  page,
-  baseURL,
-}) => {
-  test.slow();
-  const outside: string[] = [];
-  page.on('request', (request) => {
-    if (/^http/.test(request.url()) && !request.url().startsWith(baseURL!))
-      outside.push(request.url());
+    const { walk, faults } = checking(page, ru, all);
+    await walk.openSample();
+    await walk.everyLink();
+    await walk.everySheet();
+    expect([...faults, ...outside]).toEqual([]);
   });
-  await setClock(page, '2026-05-25T12:00:00Z');
-  await page.goto('/more');
-  await press(page, /Посмотреть пример/);
-  await expect(page.getByText('Это пример')).toBeVisible({ timeout: 60_000 });
-  const ids: Record<string, string> = {
-    creatures: STARTER,
-    games: await idBehind(page, '/games', 'game-row'),
-    journal: await idBehind(page, '/journal', 'session-row'),
-    players: await idBehind(page, '/players', 'player-row'),
-  };
 
-  const faults: string[] = [];
-  const check = async (link: string) =>
-    faults.push(...(await faultsOn(page)).map((fault) => `${link} ${fault}`));
-  const patterns = Object.values(links).flatMap((tab) => Object.values<string>(tab));
-  for (const pattern of patterns.filter((it) => it !== links.play.finish)) {
-    const link = `/${pattern.replace(/^(\w+)\/:id/, (_, list) => `${list}/${ids[list]}`).replace(/\/:\w+\?/, '')}`;
-    await visit(page, link);
-    await check(pattern);
-    expect(new URL(page.url()).pathname).toBe(link);
-  }
+  test('a session, an import and a restore are translated, within the screen and accessible', async ({
+    page,
+  }) => {
+    const { walk, faults } = checking(page, ru, all);
+    await walk.openEmptyJournal();
+    await walk.aSession();
+    await walk.files();
+    expect([...faults]).toEqual([]);
+    await visit(page, '/play/log');
+    await page.getByLabel(ru.sessions.startTime, { exact: true }).fill('19:05');
+    await page.getByLabel(ru.sessions.hours, { exact: true }).focus();
+    await expect(page.getByText('19:05', { exact: true })).toBeVisible();
+  });
 
-  await visit(page, `/games/${ids.games}`);
-  await press(page, 'Начать сессию');
-  await press(page, 'Пауза');
-  await check('play, with a timer');
-  await press(page, 'Завершить');
-  await page.waitForURL(`/${links.play.finish}`);
-  await check(links.play.finish);
-  expect({ faults, outside }).toEqual({ faults: [], outside: [] });
+  test('text at 200% pushes nothing out and breaks no word', async ({ page, context }) => {
+    const browser = await context.newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    const { walk, faults } = checking(page, ru, [outOfReach, squeezed]);
+    await walk.openEmptyJournal();
+    await expect(page.getByText(ru.shell.more.settings)).toHaveCSS('font-size', '32px');
+    await walk.aSession();
+    await walk.files();
+    await walk.openSample();
+    await walk.everyLink();
+    await walk.everySheet();
+    expect([...faults]).toEqual([]);
+
+    // The header's own text grows little, and a dialog that it opens must not follow it.
+    await visit(page, '/games');
+    await page.getByTestId('game-row').first().click();
+    await press(page, ru.games.moreActions);
+    await expect(page.getByText(ru.games.merge)).toHaveCSS('font-size', '32px');
+    await page.keyboard.press('Escape');
+
+    // A card is a picture, and its text keeps its size.
+    await visit(page, '/share');
+    await expect(page.getByText(ru.common.appName).filter({ visible: true })).toHaveCSS(
+      'font-size',
+      '16px',
+    );
+  });
+});
+
+test('every link of an empty journal is accessible at a desk', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  const { walk, faults } = checking(page, en, [inaccessible, outOfReach, tooSmall]);
+  await walk.openEmptyJournal();
+  await walk.everyLink();
+  expect([...faults]).toEqual([]);
 });
