@@ -12,6 +12,7 @@ import {
 import { SHEET_DRAFT, type SessionDraft } from '@/domain/sessions/draft';
 import { readDraft, removeDraft, repointDrafts } from '../drafts/drafts';
 import type { Journal, Reader, Tx } from '../journal';
+import { keepQuestsFeasible } from '../quests/quests';
 import { logKey } from '../sessions/newDraft';
 import { editKey } from '../sessions/sessionDrafts';
 import { clearTimer } from '../timer/storedTimer';
@@ -39,6 +40,7 @@ async function removeGame(tx: Tx, gameId: string): Promise<void> {
   const fromSheet = await readDraft<SessionDraft>(tx, SHEET_DRAFT);
   if (fromSheet?.gameId === gameId) await removeDraft(tx, SHEET_DRAFT);
   await tx.db.delete(games).where(eq(games.id, gameId));
+  await keepQuestsFeasible(tx);
 }
 
 /** Its sessions, photos and timer go too. Food, gold, trophies and creatures stay. */

@@ -3,6 +3,7 @@ import { games, imports, outsideIds, players, sessions } from '@/db/schema';
 import { readDraft, removeDraft } from '../drafts/drafts';
 import { findGame, type Game } from '../games/gameChoices';
 import type { Journal, Reader, Tx } from '../journal';
+import { keepQuestsFeasible } from '../quests/quests';
 import type { GameChange } from './plan';
 
 export type PastImport = typeof imports.$inferSelect;
@@ -62,6 +63,7 @@ export function undoImport(journal: Journal, importId: string): Promise<number> 
       select id from sessions where import_id is not null
       union all select id from games where import_id not in (select id from imports) and import_id is not null
       union all select id from players where import_id not in (select id from imports) and import_id is not null)`);
+    await keepQuestsFeasible(tx);
     return db.$count(sessions, eq(sessions.importId, importId));
   });
 }

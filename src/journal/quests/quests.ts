@@ -139,6 +139,16 @@ export function swapQuest(journal: Journal, slot: QuestSlot): Promise<boolean> {
   });
 }
 
+/** After games are removed, an untouched quest that needed them gives way, and the free swap is kept. */
+export async function keepQuestsFeasible(tx: Tx): Promise<void> {
+  const quest = (await weekQuests(tx)).find((it) => it.slot === 'variety' && it.progress === 0);
+  if (!quest) return;
+  const feasible = questsInLine(quest.slot, quest.monday, await meansOf(tx));
+  if (feasible.includes(quest.templateId)) return;
+  await tx.db.update(quests).set({ templateId: feasible[0] }).where(itself(quest));
+  await advanceQuests(tx);
+}
+
 /** Claims what earlier weeks finished, and sets this week's quests. */
 export async function turnWeek(tx: Tx): Promise<void> {
   const unclaimed = and(

@@ -8,6 +8,7 @@ import { addDays } from '@/domain/time/days';
 import { allRows } from '@/testing/fullJournal';
 import { logPlay, mustSave, testJournal } from '@/testing/testJournal';
 import { addGame } from '../games/addGame';
+import { deleteGame } from '../games/removeGame';
 import { goldBalance } from '../gold/ledger';
 import { addPlayer } from '../players/playerCommands';
 import { listSeasons } from '../seasons/seasons';
@@ -271,4 +272,18 @@ describe('a simulated year', () => {
     expect(ten.finishedInWeek).toBeGreaterThanOrEqual(10);
     expect(thirty.gold / ten.gold).toBeLessThanOrEqual(1.25);
   });
+});
+
+test('a quest that needed a deleted game gives way, and the free swap is kept', async () => {
+  const { journal, games } = await withShelf('2026-01-05T12:00');
+  const needTwo = ['twoGames', 'twoKinds', 'twoGenres'];
+  const variety = async () => (await weekQuests(journal))[2].templateId;
+  for (let week = 1; !needTwo.includes(await variety()); week++)
+    await travel(journal, `${addDays('2026-01-05', 7 * week)}T12:00`);
+  const set = await variety();
+  await deleteGame(journal, await addGame(journal, { title: 'Spare', kind: 'card' }));
+  expect(await variety()).toBe(set);
+  await deleteGame(journal, games[1]);
+  expect(needTwo).not.toContain(await variety());
+  expect(await swapQuest(journal, 'variety')).toBe(true);
 });
