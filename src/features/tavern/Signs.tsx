@@ -12,12 +12,16 @@ import { useGo } from '../shell/useGo';
 
 const ROOM_FOR_EMBLEMS = 360;
 
-type SignProps = Omit<TapProps, 'children'> & { emblem: EmblemName | null; text: string };
+type SignProps = Omit<TapProps, 'children'> & {
+  emblem: EmblemName | null;
+  text: string;
+  lit?: boolean;
+};
 
-function Sign({ emblem, text, ...tap }: SignProps): ReactNode {
+function Sign({ emblem, text, lit, ...tap }: SignProps): ReactNode {
   return (
     <Tap {...tap}>
-      <Inline gap="xs" justify="center" style={[frames.timber, styles.face]}>
+      <Inline gap="xs" justify="center" style={[lit ? frames.lit : frames.timber, styles.face]}>
         {emblem && <Emblem name={emblem} scale={1.5} />}
         <Text variant="label" colour="amberLight" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {text}
@@ -41,7 +45,7 @@ export function GoldSign({ gold }: { gold: number }): ReactNode {
   );
 }
 
-export function Signposts(): ReactNode {
+export function Signposts({ toClaim }: { toClaim: boolean }): ReactNode {
   const roomy = useWindowDimensions().width >= ROOM_FOR_EMBLEMS;
   const { signs } = useT().tavern;
   const go = useGo();
@@ -52,6 +56,7 @@ export function Signposts(): ReactNode {
           key={route}
           emblem={roomy ? route : null}
           text={signs[route]}
+          lit={toClaim && route === 'quests'}
           label={signs[route]}
           onPress={() => go.to(route)}
           style={styles.post}

@@ -25,7 +25,7 @@ import { newcomers } from './whereabouts';
 /** The points that the signs take at the top and at the bottom. */
 const SIGN_BAND = 60;
 
-const BARE: TavernNow = { residents: [], gold: 0, onShow: {} };
+const BARE: TavernNow = { residents: [], gold: 0, onShow: {}, toClaim: false };
 
 export function TavernScreen(): ReactNode {
   const t = useT();
@@ -34,7 +34,7 @@ export function TavernScreen(): ReactNode {
   const { top } = useSafeAreaInsets();
   const read = useRead(tavernNow);
   // The bare room is built, unseen, while the journal is being read.
-  const { residents, gold, onShow } = read ?? BARE;
+  const { residents, gold, onShow, toClaim } = read ?? BARE;
   const { town, weather, summary } = useWeather();
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const [seat, setSeat] = useState<FireSeat | null>(null);
@@ -99,7 +99,7 @@ export function TavernScreen(): ReactNode {
             <ScrollView alwaysBounceVertical={false}>
               <Greeting residents={residents} gold={gold} />
             </ScrollView>
-            <Signposts />
+            <Signposts toClaim={toClaim} />
           </Stack>
         </View>
       )}

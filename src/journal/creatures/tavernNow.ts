@@ -1,5 +1,6 @@
 import { goldBalance } from '../gold/ledger';
 import type { Reader } from '../journal';
+import { rewardsWaiting } from '../quests/quests';
 import { cosmeticsOnShow } from '../shop/shopQueries';
 import { listResidents, type Resident } from './residents';
 
@@ -7,13 +8,16 @@ export interface TavernNow {
   residents: Resident[];
   gold: number;
   onShow: Awaited<ReturnType<typeof cosmeticsOnShow>>;
+  /** A quest or a season's level waits to be claimed. */
+  toClaim: boolean;
 }
 
 export async function tavernNow(reader: Reader): Promise<TavernNow> {
-  const [residents, gold, onShow] = await Promise.all([
+  const [residents, gold, onShow, toClaim] = await Promise.all([
     listResidents(reader),
     goldBalance(reader),
     cosmeticsOnShow(reader),
+    rewardsWaiting(reader),
   ]);
-  return { residents, gold, onShow };
+  return { residents, gold, onShow, toClaim };
 }

@@ -17,12 +17,20 @@ const split: Grid = Array.from({ length: 45 }, (_, y) => {
   return `${'B'.repeat(left)}z${'q'.repeat(35 - left)}`;
 });
 
-function Corner({ name, wins, ahead }: { name: string; wins: number; ahead: boolean }): ReactNode {
+function Corner({
+  name,
+  wins,
+  ahead,
+}: {
+  name: string;
+  wins: number | null;
+  ahead: boolean;
+}): ReactNode {
   return (
     <Stack fill align="center">
       <View style={{ height: 64 }}>{ahead && <Emblem name="win" scale={4} />}</View>
-      <Inked variant="giant" ink={ahead ? 'z' : 'w'} size={wins > 99 ? 32 : 56}>
-        {wins}
+      <Inked variant="giant" ink={ahead ? 'z' : 'w'} size={(wins ?? 0) > 99 ? 32 : 56}>
+        {wins ?? '?'}
       </Inked>
       <Inked
         variant="title"
@@ -44,6 +52,7 @@ export function RivalryCard({ subject, hideNames }: CardProps): ReactNode {
   const [game] = useRead(sharedGames, subject) ?? [];
   if (!rival) return rival === null && <BlankCard />;
   const { wins, losses, draws, activeMs, sessions } = rival;
+  const met = wins + losses + draws > 0;
   return (
     <Card
       ground="B"
@@ -58,10 +67,10 @@ export function RivalryCard({ subject, hideNames }: CardProps): ReactNode {
       }
     >
       <Inline align="flex-start" gap="xxl" style={{ paddingTop: 24 }}>
-        <Corner name={t.common.me} wins={wins} ahead={wins > losses} />
+        <Corner name={t.common.me} wins={met ? wins : null} ahead={wins > losses} />
         <Corner
           name={hideNames ? t.stats.cards.rival : rival.name}
-          wins={losses}
+          wins={met ? losses : null}
           ahead={losses > wins}
         />
       </Inline>
