@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
-import { findGame } from '@/journal/games/gameChoices';
+import { gamePage } from '@/journal/games/gamePage';
 import { chronicle, type ChronicleEntry } from '@/journal/games/gameRecord';
 import type { Page, Reader } from '@/journal/journal';
 import { listSessions, type SessionSummary } from '@/journal/sessions/listSessions';
@@ -60,7 +60,8 @@ export function GameScreen({ route }: ScreenProps<'game'>): ReactNode {
   const go = useGo();
   const journal = useJournal();
   const start = useStartSession();
-  const game = useRead(findGame, id);
+  const page = useRead(gamePage, id);
+  const game = page?.game;
   const [view, setView] = useState<View>('sessions');
   const pages = usePages(history, { game: id, view });
   const wantsCover =
@@ -68,12 +69,12 @@ export function GameScreen({ route }: ScreenProps<'game'>): ReactNode {
   useEffect(() => {
     if (wantsCover) void fetchCover(journal, id);
   }, [journal, id, wantsCover]);
-  if (!game) return <PendingScreen title={t.games.game} record={game} />;
+  if (!page) return <PendingScreen title={t.games.game} record={page} />;
   return (
     <Screen
       layout="list"
       title={t.games.game}
-      actions={<GameActions game={game} />}
+      actions={<GameActions game={page.game} />}
       footer={
         <Inline wrap gap="xs">
           <Button fill label={t.play.logPast} onPress={() => go.to('log', { game: id })} />
@@ -100,7 +101,7 @@ export function GameScreen({ route }: ScreenProps<'game'>): ReactNode {
         }
         header={
           <Stack gap="l">
-            <GameSummary game={game} />
+            <GameSummary {...page} />
             <Section
               title={t.games.history}
               action={

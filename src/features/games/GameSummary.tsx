@@ -1,11 +1,8 @@
-import type { ReactNode } from 'react';
-import type { Genre } from '@/domain/games/genres';
+import { memo, type ReactNode } from 'react';
 import { MINUTE } from '@/domain/time/clock';
 import { useT } from '@/i18n/useT';
-import type { Game } from '@/journal/games/gameChoices';
-import { gameRecord } from '@/journal/games/gameRecord';
-import { tagsOf } from '@/journal/games/library';
-import { addGamePhotos, listPhotos } from '@/journal/photos/album';
+import type { GamePage } from '@/journal/games/gamePage';
+import { addGamePhotos } from '@/journal/photos/album';
 import { albumOwner } from '@/journal/photos/interruptedPhotos';
 import { Button } from '@/ui/Button';
 import { Figure, Figures } from '@/ui/Figure';
@@ -17,18 +14,13 @@ import { AddPhotos } from '../photos/AddPhotos';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
-import { useRead } from '../shell/useRead';
 import { GameCover } from './GameCover';
 import { StandingButton } from './Standing';
 
-const LATEST_PHOTOS = { offset: 0, limit: 3 };
-
 const joined = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
 
-function Record({ game }: { game: Game }): ReactNode {
+function Record({ game, record }: Pick<GamePage, 'game' | 'record'>): ReactNode {
   const t = useT();
-  const record = useRead(gameRecord, game.id);
-  if (!record) return null;
   const { sessions, activeMs, wins, decided, bestScore, averageScore } = record;
   const priorMs = game.priorMinutes * MINUTE;
   return (
@@ -62,12 +54,15 @@ function Record({ game }: { game: Game }): ReactNode {
 }
 
 /** The top of a game's screen: what it is, how it has gone, and its pictures. */
-export function GameSummary({ game }: { game: Game & { genres: Genre[] } }): ReactNode {
+export const GameSummary = memo(function GameSummary({
+  game,
+  record,
+  tags,
+  photos,
+}: GamePage): ReactNode {
   const t = useT();
   const go = useGo();
   const run = useCommand();
-  const tags = useRead(tagsOf, game.id) ?? [];
-  const photos = useRead(listPhotos, game.id, LATEST_PHOTOS) ?? [];
   const labels = joined([
     ...game.genres.map((genre) => t.common.genres[genre]),
     ...tags.map((tag) => `#${tag}`),
@@ -99,7 +94,7 @@ export function GameSummary({ game }: { game: Game & { genres: Genre[] } }): Rea
           </Inline>
         </Panel>
       )}
-      <Record game={game} />
+      <Record game={game} record={record} />
       <Section
         title={t.photos.photos}
         action={
@@ -120,4 +115,4 @@ export function GameSummary({ game }: { game: Game & { genres: Genre[] } }): Rea
       </Section>
     </>
   );
-}
+});

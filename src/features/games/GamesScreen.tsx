@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { gameKinds, gameStatuses } from '@/domain/games/game';
 import { useT } from '@/i18n/useT';
 import {
@@ -19,11 +19,11 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { Screen } from '../shell/Screen';
 import { useGo } from '../shell/useGo';
-import { usePages, useRead } from '../shell/useRead';
+import { usePages, useRead, useReadAhead } from '../shell/useRead';
 import { GameCover } from './GameCover';
 import { Rating } from './Rating';
 
-function GameRow({ game }: { game: LibraryGame }): ReactNode {
+const GameRow = memo(function GameRow({ game }: { game: LibraryGame }): ReactNode {
   const t = useT();
   const go = useGo();
   const standing = (
@@ -46,7 +46,7 @@ function GameRow({ game }: { game: LibraryGame }): ReactNode {
       onPress={() => go.to('game', { id: game.id })}
     />
   );
-}
+});
 
 function Filters({
   filter,
@@ -101,6 +101,7 @@ export function GamesScreen(): ReactNode {
   const go = useGo();
   const [filter, setFilter] = useState<LibraryFilter | null>(null);
   const pages = usePages(listGames, filter ?? {});
+  useReadAhead(libraryWords);
   const add = (): void => go.to('newGame');
   const filtered = Object.values(filter ?? {}).some(Boolean);
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { QuestId } from '@/domain/quests/quests';
 import type { CosmeticId } from '@/domain/shop/cosmetics';
 import type { Dictionary } from '@/i18n/dictionary';
@@ -30,35 +30,39 @@ function subjectOf({ reason, subject }: LedgerLine, t: Dictionary): string | nul
   return reason === 'purchase' ? t.shop.names[subject as CosmeticId] : subject;
 }
 
-export function GoldScreen(): ReactNode {
+const LedgerRow = memo(function LedgerRow({ line }: { line: LedgerLine }): ReactNode {
   const t = useT();
   const today = useToday();
+  return (
+    <Row
+      testID="gold-line"
+      title={t.progress.gold.reasons[line.reason]}
+      detail={[t.format.day(line.day, today), subjectOf(line, t)].filter(Boolean).join(' · ')}
+      lead={<Emblem name={emblems[line.reason]} />}
+      trail={
+        <Text
+          variant="heading"
+          colour={line.amount > 0 ? 'amberLight' : 'muted'}
+        >{`${line.amount > 0 ? '+' : ''}${t.format.number(line.amount)}`}</Text>
+      }
+    />
+  );
+});
+
+export function GoldScreen(): ReactNode {
+  const t = useT();
   const words = t.progress.gold;
   const balance = useRead(goldBalance);
   return (
     <Screen layout="list" title={words.title}>
       <List
-        tabIndex={0}
         pages={usePages(goldHistory, null)}
         keyExtractor={(line) => line.key}
         header={
           balance !== undefined && <Figure label={words.title} value={t.format.number(balance)} />
         }
         empty={<EmptyState emblem="coin" {...words.empty} />}
-        row={(line) => (
-          <Row
-            testID="gold-line"
-            title={words.reasons[line.reason]}
-            detail={[t.format.day(line.day, today), subjectOf(line, t)].filter(Boolean).join(' · ')}
-            lead={<Emblem name={emblems[line.reason]} />}
-            trail={
-              <Text
-                variant="heading"
-                colour={line.amount > 0 ? 'amberLight' : 'muted'}
-              >{`${line.amount > 0 ? '+' : ''}${t.format.number(line.amount)}`}</Text>
-            }
-          />
-        )}
+        row={(line) => <LedgerRow line={line} />}
       />
     </Screen>
   );
