@@ -1,10 +1,14 @@
 import { controlsOf, FIELDS } from './controls';
 
 const LAYERS = 'main, [aria-modal]';
+/** Moving the focus forces a layout, so unless keys are in use it waits for the screen to be drawn. */
+const DRAWN_MS = 200;
 
 /** For each screen or sheet, the control that last had the focus and its place among the others. */
 const visited = new WeakMap<Element, { control: HTMLElement; place: number }>();
 let watching = false;
+let byKey = false;
+let waiting: ReturnType<typeof setTimeout> | undefined;
 
 function remember({ target }: Event): void {
   const control = target as HTMLElement;
@@ -21,7 +25,11 @@ function settle(): void {
   const last = visited.get(layer);
   const control = last && (last.control.isConnected ? last.control : controlsOf(layer)[last.place]);
   const target = control ?? layer.querySelector('h1') ?? layer;
-  if (!control) target.tabIndex = -1;
+  if (!control) {
+    target.tabIndex = -1;
+    // A ring would make a heading look like a control.
+    target.style.outline = 'none';
+  }
   target.focus({ preventScroll: true });
 }
 
@@ -31,6 +39,8 @@ function watch(): void {
     if (document.activeElement === document.body) focusFront();
   });
   const onKey = ({ target }: Event): void => {
+    byKey = true;
+    clearTimeout(waiting);
     // A field lets the focus go on purpose, to put a phone's keyboard away.
     if ((target as Element).matches(FIELDS)) changes.disconnect();
     else
@@ -40,14 +50,21 @@ function watch(): void {
         attributeFilter: ['disabled'],
       });
   };
+  const onPointer = (): void => {
+    byKey = false;
+    changes.disconnect();
+  };
   document.addEventListener('focusin', remember);
   document.addEventListener('keydown', onKey, true);
-  document.addEventListener('pointerdown', () => changes.disconnect(), true);
+  document.addEventListener('pointerdown', onPointer, true);
 }
 
 export function focusFront(): void {
   if (!watching) watch();
   watching = true;
   // A page that has just loaded leaves the focus to the browser.
-  if (navigator.userActivation?.hasBeenActive !== false) requestAnimationFrame(settle);
+  if (navigator.userActivation?.hasBeenActive === false) return;
+  clearTimeout(waiting);
+  if (byKey) requestAnimationFrame(settle);
+  else waiting = setTimeout(settle, DRAWN_MS);
 }
