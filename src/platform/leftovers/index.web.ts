@@ -1,2 +1,0 @@
-/** A browser reads a picked file where it lies. */
-export function clearLeftoversSoon(): void {}
