@@ -40,10 +40,20 @@ export function StandingFields({
   );
 }
 
+function StandingSheet({ game, onClose }: { game: Game; onClose: () => void }): ReactNode {
+  const t = useT();
+  const run = useCommand();
+  const [before] = useState(game);
+  return (
+    <Sheet title={t.games.standing} onClose={onClose}>
+      <StandingFields value={game} change={(part) => run(changeStanding, before, part)} />
+    </Sheet>
+  );
+}
+
 /** A game's status and rating, which a tap changes without the whole form. */
 export function StandingButton({ game }: { game: Game }): ReactNode {
   const t = useT();
-  const run = useCommand();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -56,11 +66,7 @@ export function StandingButton({ game }: { game: Game }): ReactNode {
           <Icon name="down" colour="hint" scale={1} />
         </Inline>
       </Tap>
-      {open && (
-        <Sheet title={t.games.standing} onClose={() => setOpen(false)}>
-          <StandingFields value={game} change={(part) => run(changeStanding, game.id, part)} />
-        </Sheet>
-      )}
+      {open && <StandingSheet game={game} onClose={() => setOpen(false)} />}
     </>
   );
 }

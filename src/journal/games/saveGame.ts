@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { gameGenres, games, gameTags } from '@/db/schema';
-import { defaultRules } from '@/domain/games/game';
+import { defaultRules, type GameStatus } from '@/domain/games/game';
 import {
   blankGameForm,
   gameFormProblems,
@@ -17,11 +17,11 @@ import {
 } from '@/domain/games/gameForm';
 import type { Genre } from '@/domain/games/genres';
 import { fold, textOrNull } from '@/domain/text/fold';
-import { today } from '@/domain/time/days';
+import { today, type Day } from '@/domain/time/days';
 import { bringArrivals } from '../creatures/arrivals';
 import { readDraft, removeDraft, type OpenedDraft } from '../drafts/drafts';
 import type { Journal, Reader, Tx } from '../journal';
-import { findGame } from './gameChoices';
+import { findGame, type Game } from './gameChoices';
 import { libraryWords, tagsOf } from './library';
 
 /** Null is the form for a new game. */
@@ -85,6 +85,12 @@ async function setLabels(
   if (tags.length > 0) await db.insert(gameTags).values(tags.map((tag) => ({ gameId, tag })));
 }
 
+/** A game that was added as finished has no such day, and gains none. */
+function finishedOn({ clock }: Reader, before: Game | null, status: GameStatus): Day | null {
+  if (!before || status !== 'finished') return null;
+  return before.finishedOn ?? (before.status === 'finished' ? null : today(clock));
+}
+
 /** Adds the form's game, or changes it. The form must have no problems. */
 export async function putGame(tx: Tx, form: GameForm): Promise<void> {
   const { gameId: id, kind, status, rating, catalogueId } = form;
@@ -92,7 +98,6 @@ export async function putGame(tx: Tx, form: GameForm): Promise<void> {
   const words = await libraryWords(tx);
   const year = readYear(form.year);
   const rules = defaultRules(kind);
-  const newlyFinished = before && before.status !== 'finished' ? today(tx.clock) : null;
   const row = {
     kind,
     status,
@@ -112,7 +117,7 @@ export async function putGame(tx: Tx, form: GameForm): Promise<void> {
     usualMode: form.usualMode ?? rules.mode,
     scoring: form.scoring ?? rules.scoring,
     priorMinutes: Number(readPriorMinutes(form.priorHours)),
-    finishedOn: status === 'finished' ? (before?.finishedOn ?? newlyFinished) : null,
+    finishedOn: finishedOn(tx, before, status),
   };
   const now = tx.clock.now();
   await (before
@@ -124,14 +129,18 @@ export async function putGame(tx: Tx, form: GameForm): Promise<void> {
   await setLabels(tx, id, form.genres, readTags(form.tags, words.tags));
 }
 
+/** `before` is the game ahead of a run of taps, so that a slip and its correction lose nothing. */
 export function changeStanding(
   journal: Journal,
-  gameId: string,
+  before: Game,
   part: Partial<Standing>,
 ): Promise<void> {
   return journal.write(async (tx) => {
-    const form = await storedGameForm(tx, gameId);
-    if (form) await putGame(tx, { ...form, ...part });
+    const day = part.status && { finishedOn: finishedOn(tx, before, part.status) };
+    await tx.db
+      .update(games)
+      .set({ ...part, ...day, editedAt: tx.clock.now() })
+      .where(eq(games.id, before.id));
   });
 }
 
