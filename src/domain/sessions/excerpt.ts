@@ -6,8 +6,7 @@ const WORDS_AFTER = 30;
 /** A passage in pieces, with the words that were searched for set apart. */
 export type Excerpt = { text: string; found: boolean }[];
 
-function passageAt(text: string, word: number, sought: readonly string[]): Excerpt {
-  const words = text.trim().split(/\s+/);
+function passageAt(words: readonly string[], word: number, sought: readonly string[]): Excerpt {
   const [from, to] = [Math.max(0, word - WORDS_BEFORE), word + WORDS_AFTER];
   const pieces: Excerpt = [];
   const add = (more: string, found = false): void => {
@@ -31,12 +30,17 @@ export function excerptOf(
   texts: readonly (string | null)[],
   sought: readonly string[],
 ): Excerpt | null {
+  if (sought.length === 0) return null;
   const sources = texts.flatMap((text) => (text ? { text, folded: fold(text) } : []));
   for (const word of sought) {
     for (const { text, folded } of sources) {
       const at = folded.indexOf(word);
-      // Folding changes the number of letters, and keeps the number of words.
-      if (at >= 0) return passageAt(text, folded.slice(0, at).split(' ').length - 1, sought);
+      if (at < 0) continue;
+      const words = text.trim().split(/\s+/);
+      // Folding splits a word at a sign such as ´, so the one found may come before this count.
+      const counted = words.slice(0, folded.slice(0, at).split(' ').length);
+      const place = counted.findLastIndex((it) => fold(it).includes(word));
+      return passageAt(words, place < 0 ? counted.length : place, sought);
     }
   }
   return null;

@@ -26,12 +26,14 @@ describe('searching the journal', () => {
       moments: [{ kind: 'custom', label: 'Found the hammer' }],
     });
     await made.play({ note: 'A witch again' }, made.other);
+    await made.play({ note: 'I´d say it´s Ann´s, isn´t it? Bob´s goblin ran' }, made.other);
   });
 
   test.each([
     ['ЗЕЛЬД', ['…met the witch [Зёльда,] who had a key.']],
     ['key  witch', ['…We met the [witch] Зёльда, who had a [key.]']],
     ['golf witch', ['A [witch] again']],
+    ['goblin', ['…isn´t it? Bob´s [goblin] ran']],
     ['hammer', ['Found the [hammer]']],
     ['attic', ['The [attic]']],
     ['kingdom drowned', [undefined]],
