@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
-import { findCompanion, sharedGames } from '@/journal/players/company';
+import { findCompanion, hasRecord, sharedGames } from '@/journal/players/company';
 import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
 import { Figure, Figures } from '@/ui/Figure';
@@ -29,7 +29,6 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
   useReadAhead(latestSessions, { player: id });
   const [editing, setEditing] = useState(false);
   if (!player) return <PendingScreen title={t.players.player} record={player} />;
-  const hasRecord = player.wins + player.losses + player.draws > 0;
   return (
     <Screen
       title={t.players.player}
@@ -55,14 +54,14 @@ export function PlayerScreen({ route }: ScreenProps<'player'>): ReactNode {
             value={t.format.number(player.sessions)}
             onPress={() => go.to('journal', { player: id })}
           />
-          {hasRecord && (
+          {hasRecord(player) && (
             <Figure
               label={t.players.record}
               value={t.players.recordOf(player.wins, player.losses, player.draws)}
             />
           )}
         </Figures>
-        {hasRecord && (
+        {hasRecord(player) && (
           <Text variant="small" colour="muted">
             {t.players.recordHint}
           </Text>

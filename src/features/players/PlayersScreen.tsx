@@ -1,6 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useT } from '@/i18n/useT';
-import { listCompanions, type Companion } from '@/journal/players/company';
+import { hasRecord, listCompanions, type Companion } from '@/journal/players/company';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { SearchField } from '@/ui/Field';
@@ -15,8 +15,6 @@ import { useGo } from '../shell/useGo';
 import { usePages } from '../shell/useRead';
 import { describeTally } from '../stats/view';
 import { PlayerSheet } from './PlayerSheet';
-
-const hasRecord = ({ wins, losses, draws }: Companion): boolean => wins + losses + draws > 0;
 
 const CompanionRow = memo(function CompanionRow({
   companion,

@@ -17,6 +17,11 @@ export interface Company {
   draws: number;
 }
 
+/** Whether we have ever been opponents in a session that one of us won. */
+export function hasRecord({ wins, losses, draws }: Omit<Company, 'playerId'>): boolean {
+  return wins + losses + draws > 0;
+}
+
 const mine = alias(seats, 'mine');
 
 const opposed = sql`(${sessions.mode} = 'competitive' or (${sessions.mode} = 'teams'

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Grid } from '@/art/pixels';
 import { useT } from '@/i18n/useT';
-import { findCompanion, sharedGames } from '@/journal/players/company';
+import { findCompanion, hasRecord, sharedGames } from '@/journal/players/company';
 import { Emblem } from '@/ui/Icon';
 import { Inline, Stack } from '@/ui/layout';
 import { PixelArt } from '@/ui/PixelArt';
@@ -52,7 +52,7 @@ export function RivalryCard({ subject, hideNames }: CardProps): ReactNode {
   const [game] = useRead(sharedGames, subject) ?? [];
   if (!rival) return rival === null && <BlankCard />;
   const { wins, losses, draws, activeMs, sessions } = rival;
-  const met = wins + losses + draws > 0;
+  const met = hasRecord(rival);
   return (
     <Card
       ground="B"

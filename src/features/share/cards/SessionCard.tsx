@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ME } from '@/domain/players/player';
+import { rankedSides } from '@/domain/sessions/result';
 import { useT } from '@/i18n/useT';
 import { findGame } from '@/journal/games/gameChoices';
 import { readSession } from '@/journal/sessions/storedSession';
@@ -23,18 +24,8 @@ export function SessionCard({ subject, showNote, hideNames }: CardProps): ReactN
   if (!stored || !game) return stored === null && <BlankCard />;
   const { session, seats, moments, photos } = stored;
   const note = showNote && session.note;
-  const better = session.scoring === 'low' ? -1 : 1;
-  const ranked =
-    seats.length > 1
-      ? seats
-          .map((seat, at) => ({ ...seat, at }))
-          .sort(
-            (a, b) =>
-              Number(b.winner) - Number(a.winner) ||
-              Number(a.score === null) - Number(b.score === null) ||
-              better * ((b.score ?? 0) - (a.score ?? 0)),
-          )
-      : [];
+  const sides = seats.length > 1 ? rankedSides(session.mode, session.scoring, seats) : [];
+  const ranked = sides.flatMap(({ members }) => members);
   const size = ranked.length > 0 ? (note ? 96 : 144) : note ? 168 : 240;
   return (
     <Card ground="f" mark="n" backdrop={<View style={[plate('r'), { width: 10, flex: 1 }]} />}>
@@ -53,13 +44,13 @@ export function SessionCard({ subject, showNote, hideNames }: CardProps): ReactN
       </Stack>
       <Stack gap="none" style={{ paddingHorizontal: 20 }}>
         {ranked.slice(0, MOST_SEATS).map((seat) => (
-          <Inline key={seat.at}>
+          <Inline key={seats.indexOf(seat)}>
             <View style={{ width: 24 }}>
               {seat.winner && <Icon name="crown" colour="amberDeep" scale={1.5} />}
             </View>
             <Inked variant="strong" ink="m" fill numberOfLines={1}>
               {hideNames && seat.playerId !== ME
-                ? t.stats.cards.player(seat.at + 1)
+                ? t.stats.cards.player(seats.indexOf(seat) + 1)
                 : sitter(seat).name}
             </Inked>
             <Inked variant="strong" ink="k">
