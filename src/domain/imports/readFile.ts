@@ -42,7 +42,7 @@ function readText(
   return { reading: readSheet(grid, layout, kind), sheet: { grid, layout, kind } };
 }
 
-/** Recognises a file by its content and reads it. One that cannot be imported gives a `Unreadable`. */
+/** Recognises a file by its content and reads it. One that cannot be imported gives an `Unreadable`. */
 export function readFile(
   name: string,
   bytes: Uint8Array,

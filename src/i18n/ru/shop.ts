@@ -27,7 +27,7 @@ export const shop: Dictionary['shop'] = {
   remove: 'Убрать',
   putOn: 'Надеть',
   takeOff: 'Снять',
-  replaces: (name) => `Займёт место предмета «${name}». Он останется у вас.`,
+  replaces: (name) => `Сейчас на этом месте «${name}». Прежняя вещь останется у вас.`,
   wearer: 'Кому надеть',
   preview: 'Как это выглядит',
   names: {
