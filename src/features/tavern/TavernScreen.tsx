@@ -119,7 +119,7 @@ export function TavernScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.ground },
-  unseen: { opacity: 0, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
   title: { position: 'absolute', left: space.l },
   purse: { position: 'absolute', right: space.s },
   foot: {
