@@ -12,7 +12,10 @@ export function useHousekeeping(): void {
   useEffect(() => {
     const startedAt = journal.clock.now();
     let untouched = true;
-    const unsubscribe = journal.onChange(() => (untouched = false));
+    // The screens are built while the launch's own upkeep runs, and that leaves no undo pending.
+    let caughtUp = false;
+    journal.database.alone(async () => (caughtUp = true)).catch(() => undefined);
+    const unsubscribe = journal.onChange(() => (untouched &&= !caughtUp));
     const tidy = async (): Promise<void> => {
       const { takeDailySnapshot, sweepUnused } = await import('@/journal/backup');
       await takeDailySnapshot(journal);
