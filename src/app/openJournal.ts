@@ -51,8 +51,8 @@ async function connect(world: World, onElsewhere: () => void): Promise<SqlDriver
 interface Connection {
   world: World;
   driver: Promise<SqlDriver>;
-  /** Resolves only if another tab holds the journal. */
-  elsewhere: Promise<void>;
+  /** Resolves only if another tab holds the journal. Gone once this one does. */
+  elsewhere?: Promise<void>;
   journal?: Journal;
 }
 
@@ -66,7 +66,10 @@ export function beginOpening(): Connection {
   let onElsewhere = (): void => undefined;
   const elsewhere = new Promise<void>((resolve) => (onElsewhere = resolve));
   const driver = connect(world, onElsewhere);
-  driver.catch(() => (shared = null));
+  driver.then(
+    () => delete shared?.elsewhere,
+    () => (shared = null),
+  );
   return (shared = { world, driver, elsewhere });
 }
 
@@ -80,7 +83,7 @@ export interface OpeningNews {
 /** The device's journal, caught up with the clock. If it cannot be opened it is left as it is. */
 export async function openJournal(news: OpeningNews = {}): Promise<Journal> {
   const connection = beginOpening();
-  void connection.elsewhere.then(news.elsewhere);
+  void connection.elsewhere?.then(news.elsewhere);
   const journal = (connection.journal ??= createJournal(
     databaseBehind(connection.driver),
     connection.world,
