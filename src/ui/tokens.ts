@@ -54,6 +54,8 @@ export const sizes = {
   column: 680,
   /** From this window width the tabs stand at the side. */
   desk: 900,
+  /** A lower window has no height to spare. */
+  roomy: 680,
 } as const;
 
 export const fonts = { display: 'PressStart2P', label: 'TavernLabel' } as const;

@@ -7,11 +7,12 @@ import { sizes, space } from './tokens';
  * column, so most views are drawn right the first time and only once.
  */
 export function useColumnWidth(): [number, (event: LayoutChangeEvent) => void] {
-  const guess = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.m;
-  const [width, setWidth] = useState(Math.floor(guess));
-  // On the web a covered screen measures zero.
-  return [
-    width,
-    ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width)),
-  ];
+  const guess = Math.floor(Math.min(useWindowDimensions().width, sizes.column) - 2 * space.m);
+  const [other, setOther] = useState<number | null>(null);
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const width = Math.floor(layout.width);
+    // On the web a covered screen measures zero.
+    if (width > 0) setOther(width === guess ? null : width);
+  }
+  return [other ?? guess, measure];
 }

@@ -76,7 +76,7 @@ export function GameScreen({ route }: ScreenProps<'game'>): ReactNode {
       title={t.games.game}
       actions={<GameActions game={page.game} />}
       footer={
-        <Inline wrap gap="xs">
+        <Inline gap="xs" align="stretch">
           <Button fill label={t.play.logPast} onPress={() => go.to('log', { game: id })} />
           <Button
             fill

@@ -10,7 +10,7 @@ import { shareFile } from '@/platform/sharing';
 import { Button } from '@/ui/Button';
 import { Chip, Chips, Choice } from '@/ui/Chip';
 import { Toggle } from '@/ui/Row';
-import { space } from '@/ui/tokens';
+import { sizes, space } from '@/ui/tokens';
 import type { ScreenProps } from '../shell/routes';
 import { Screen } from '../shell/Screen';
 import { useCommand } from '../shell/useCommand';
@@ -68,7 +68,8 @@ export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactN
   const subjects = offered?.kind === kind ? offered.subjects : undefined;
   const subject = picked ?? subjects?.[0]?.value ?? '';
   const card = useRef<ComponentRef<typeof View>>(null);
-  const fit = Math.min(1, (useWindowDimensions().width - 2 * space.m) / CARD.width);
+  const { width, height } = useWindowDimensions();
+  const fit = Math.min(1, (width - 2 * space.m) / CARD.width);
   const share = useOnce(async () => card.current && run(shareCard, kind, card.current));
   // A card that is still being read would be captured blank.
   const drawn = useIsFetching() === 0 && subjects !== undefined;
@@ -87,7 +88,7 @@ export function ShareScreen({ route: { params } }: ScreenProps<'share'>): ReactN
         />
       }
     >
-      <Chips bare label={words.template} role="radiogroup">
+      <Chips bare scroll={height < sizes.roomy} label={words.template} role="radiogroup">
         {cardKinds.map((it) => (
           <Chip
             key={it}

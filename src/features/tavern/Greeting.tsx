@@ -7,14 +7,11 @@ import type { Resident } from '@/journal/creatures/residents';
 import { Button, IconButton } from '@/ui/Button';
 import { Inline, Panel } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/tokens';
+import { sizes, space } from '@/ui/tokens';
 import { useSample } from '../shell/sample';
 import { useCommand } from '../shell/useCommand';
 import { useGo } from '../shell/useGo';
 import { newcomers } from './whereabouts';
-
-/** On a shorter screen the card says less, or it would cover the creature that it is about. */
-const ROOMY_HEIGHT = 680;
 
 /** A newcomer at the door or, until something is played, the starter's welcome. It blocks nothing. */
 export function Greeting({
@@ -28,7 +25,8 @@ export function Greeting({
   const run = useCommand();
   const go = useGo();
   const sample = useSample();
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  // On a short screen the card says less, or it would cover the creature that it is about.
+  const roomy = useWindowDimensions().height >= sizes.roomy;
   const waiting = residents.filter((it) => !it.greeted).map((it) => it.speciesId);
   const [first, ...others] = newcomers(residents);
   const hasPlayed = gold > 0 || residents.some(({ xp }) => xp > 0);
@@ -48,7 +46,7 @@ export function Greeting({
           onPress={() => run(greet, waiting)}
         />
       </Inline>
-      {(roomy || !first) && <Text variant="small">{first ? story : welcome.text(name)}</Text>}
+      {roomy && <Text variant="small">{first ? story : welcome.text(name)}</Text>}
       {first && (
         <Button
           look="primary"
