@@ -72,3 +72,9 @@ test.each([
 test('logging a session with all of its rewards takes at most 45 statements', async () => {
   expect((await driver.during(() => logPlay(journal, game))).length).toBeLessThanOrEqual(45);
 });
+
+test('digesting takes three more statements, however many residents there are', async () => {
+  await logPlay(journal, game);
+  journal.clock.pass(24 * 60);
+  expect((await driver.during(() => upkeep(journal))).length).toBe(6 + 3);
+});

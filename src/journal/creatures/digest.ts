@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
+import { and, gt, lte, or, sql } from 'drizzle-orm';
 import { creatures, meals } from '@/db/schema';
 import { digested } from '@/domain/creatures/food';
 import { DAY } from '@/domain/time/clock';
@@ -14,12 +14,17 @@ export async function digestRipeFood({ db, clock }: Tx): Promise<void> {
   );
   const served = await db.select().from(meals).where(ripe);
   if (served.length === 0) return;
-  for (const creature of await db.select().from(creatures)) {
+  const grown = (await db.select().from(creatures)).map((creature) => {
     const eaten = served.filter((meal) => meal.id >= creature.firstMealId);
-    await db
-      .update(creatures)
-      .set(digested(creature, eaten))
-      .where(eq(creatures.speciesId, creature.speciesId));
-  }
+    return { ...creature, ...digested(creature, eaten) };
+  });
+  // One statement for everyone, since the day's first launch waits for it.
+  await db
+    .insert(creatures)
+    .values(grown)
+    .onConflictDoUpdate({
+      target: creatures.speciesId,
+      set: { xp: sql`excluded.xp`, diet: sql`excluded.diet` },
+    });
   await db.update(meals).set({ digested: true }).where(ripe);
 }
