@@ -33,13 +33,15 @@ export const Collapsed = createContext(false);
 
 /** A recycled list that asks for the next page as it nears the end. */
 export function List<T>({ pages, row, header, empty, flush, ...props }: ListProps<T>): ReactNode {
+  const collapsed = use(Collapsed);
+  if (!pages.items) return <Loading />;
   return (
-    <Freeze freeze={use(Collapsed)}>
+    <Freeze freeze={collapsed}>
       <FlashList
         data={pages.items}
         renderItem={({ item, index }) => <>{row(item, index)}</>}
         ListHeaderComponent={<>{header}</>}
-        ListEmptyComponent={pages.items ? <>{empty}</> : <Loading />}
+        ListEmptyComponent={<>{empty}</>}
         ItemSeparatorComponent={Divider}
         onEndReached={pages.more}
         onEndReachedThreshold={1}

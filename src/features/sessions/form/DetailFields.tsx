@@ -13,6 +13,7 @@ import { Field } from '@/ui/Field';
 import { Emblem } from '@/ui/Icon';
 import { Stack } from '@/ui/layout';
 import { Toggle } from '@/ui/Row';
+import { useFirstDrawing } from '@/ui/useFirstDrawing';
 import { SessionScreenshots } from '../../screenshots/SessionScreenshots';
 import { useRead } from '../../shell/useRead';
 import { SheetOffer } from '../../tools/sheet/SheetOffer';
@@ -141,12 +142,14 @@ export function DetailFields(props: PartProps): ReactNode {
   const [all, setAll] = useState(false);
   const [had] = useState(draft);
   const parts = partsFor({ ...had, scoreSheet: draft.scoreSheet }, game.kind);
-  const those = (wanted: boolean): ReactNode =>
-    parts.map(([Part, usual], at) => usual === wanted && <Part key={at} {...props} />);
+  const those = (wanted: boolean): ReactNode[] =>
+    parts.flatMap(([Part, usual], at) => (usual === wanted ? <Part key={at} {...props} /> : []));
+  // Under the date and time of a logged session there is room for only one part.
+  const first = useFirstDrawing() && draft.purpose !== 'finish';
   return (
     <>
       {draft.purpose === 'finish' && <SheetOffer {...props} />}
-      {those(true)}
+      {those(true).slice(0, first ? 1 : undefined)}
       {all ? (
         those(false)
       ) : (
