@@ -9,7 +9,16 @@ const TESTS = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**'];
 const queryHandles = { drizzleObjectName: ['db', 'tx'] };
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '.expo', '.tools', 'android', '**/dist', 'ios', 'src/db/migrations']),
+  globalIgnores([
+    '.cache',
+    '.expo',
+    '.tools',
+    'android',
+    '**/dist',
+    'ios',
+    'src/db/migrations',
+    'test-results',
+  ]),
   expo,
   {
     // Expo's default would resolve every adapter to its .web sibling.

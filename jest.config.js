@@ -23,7 +23,7 @@ const NATIVE_MODULES = [
 ].join('|');
 
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
-const shared = { modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.tools|dist)/'] };
+const shared = { modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.tools|dist|test-results)/'] };
 
 const node = {
   ...shared,
