@@ -82,13 +82,13 @@ test('an update waits for the next launch, and the timer runs through it', async
   profile,
   site,
 }) => {
-  const page = await profile.open('/tavern', { at: '2026-03-11T19:00:00Z' });
-  const stopwatch = page.getByRole('main').getByRole('timer');
-  const released = page.locator('[data-release="2"]');
+  let page = await profile.open('/tavern', { at: '2026-03-11T19:00:00Z' });
+  const stopwatch = () => page.getByRole('main').getByRole('timer');
+  const released = () => page.locator('[data-release="2"]');
   await stored(page);
   await addGame(page, 'Tower');
   await press(page, 'Start session');
-  await expect(stopwatch).toBeVisible();
+  await expect(stopwatch()).toBeVisible();
   await passTime(page, { minutes: 20 });
 
   release(site.folder);
@@ -98,14 +98,14 @@ test('an update waits for the next launch, and the timer runs through it', async
     .toBe('installed');
   await visit(page, '/import');
   await expect(button(page, 'Choose a file')).toBeVisible();
-  await expect(released).toHaveCount(0);
+  await expect(released()).toHaveCount(0);
 
   site.close();
-  await page.reload({ waitUntil: 'commit' });
-  await expect(released).toHaveCount(1);
+  page = await profile.open('/import', { at: '2026-03-11T19:21:00Z' });
+  await expect(released()).toHaveCount(1);
   await expect(button(page, 'Choose a file')).toBeVisible();
   await tab(page, 'Play').click();
-  await expect(stopwatch).toHaveText(/0:2[01]:\d\d/);
+  await expect(stopwatch()).toHaveText(/0:2[01]:\d\d/);
   await press(page, 'Finish');
   await press(page, 'Save');
   await expect(page.getByTestId('reward-moment')).toBeVisible();
